@@ -1,0 +1,133 @@
+import type {Lane, LaneListener} from './Lane';
+import {Link, type LinkContext} from './Link';
+import type {Candidates, Hello} from './sessionSignals';
+
+export type Role = 'host' | 'guest';
+
+/** How long a rebuilt link may take to open once the host has answered. */
+const REOPEN_LIMIT_MS = 5_000;
+/** Outlasts a transfer's 30 s, then stops spending writes on a lost peer. */
+const MAX_REBUILDS_IN_A_ROW = 8;
+
+export interface LinkKeeperListener extends LaneListener {
+  onNewLink(): void;
+  sendHello(attempt: number, descriptions: string[]): void;
+  sendCandidates(candidates: Candidates): void;
+}
+
+/**
+ * Builds a session's link, and a new one whenever it fails. Only the guest
+ * builds; the host answers, or asks. The highest attempt number wins.
+ */
+export class LinkKeeper {
+  checkNumber: string | null = null;
+  private link: Link | null = null;
+  private hasLinkOpened = false;
+  private attempt = 0;
+  private rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
+  private reopenTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly role: Role,
+    private readonly context: LinkContext,
+    private readonly listener: LinkKeeperListener,
+  ) {}
+
+  get isOpen(): boolean {
+    return this.link?.health === 'open';
+  }
+
+  /** Also during a short cut, when the lanes hold what is sent until it ends. */
+  get usableLanes(): readonly Lane[] {
+    return this.link && this.hasLinkOpened ? this.link.lanes : [];
+  }
+
+  /** Starts on a link unless there is a usable one. */
+  connect(): void {
+    if (!this.hasLinkOpened) {
+      this.rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
+      this.renew();
+    }
+  }
+
+  takeHello({attempt, descriptions}: Hello): void {
+    const hasDescriptions = descriptions.length > 0;
+    if (this.role === 'host') {
+      if (attempt > this.attempt && hasDescriptions) {
+        this.startLink(attempt).answer(descriptions);
+      }
+    } else if (hasDescriptions) {
+      this.takeAnswers(attempt, descriptions);
+    } else if (attempt === this.attempt || !this.link) {
+      this.close();
+      this.connect();
+    }
+  }
+
+  takeCandidates({attempt, candidates}: Candidates): void {
+    if (attempt === this.attempt) {
+      this.link?.takeCandidates(candidates);
+    }
+  }
+
+  close(): void {
+    clearTimeout(this.reopenTimer);
+    this.link?.close();
+    this.link = null;
+    this.hasLinkOpened = false;
+  }
+
+  private takeAnswers(attempt: number, answers: string[]): void {
+    if (attempt !== this.attempt || !this.link || this.hasLinkOpened) {
+      return;
+    }
+    this.link.takeAnswers(answers);
+    // A link built with Wi-Fi off has no candidates, so it would never fail.
+    if (attempt > 1) {
+      clearTimeout(this.reopenTimer);
+      this.reopenTimer = setTimeout(() => this.renew(), REOPEN_LIMIT_MS);
+    }
+  }
+
+  private renew(): void {
+    if (this.role === 'host') {
+      this.listener.sendHello(this.attempt, []);
+    } else if (this.rebuildsLeft > 0) {
+      this.rebuildsLeft -= 1;
+      this.startLink(this.attempt + 1).offer();
+    }
+  }
+
+  private startLink(attempt: number): Link {
+    this.close();
+    this.attempt = attempt;
+    const link: Link = new Link(this.context, {
+      ...this.listener,
+      onHealthChange: () => this.handleHealthChange(link),
+      onDescriptions: descriptions =>
+        this.listener.sendHello(attempt, descriptions),
+      onCandidates: candidates =>
+        this.listener.sendCandidates({attempt, candidates}),
+    });
+    this.link = link;
+    return link;
+  }
+
+  private handleHealthChange(link: Link): void {
+    if (link.health === 'failed') {
+      // The guest retries a link that never opened, so the host need not ask.
+      const shouldRenew = this.role === 'guest' || this.hasLinkOpened;
+      this.close();
+      if (shouldRenew) {
+        this.renew();
+      }
+    } else if (link.health === 'open' && !this.hasLinkOpened) {
+      clearTimeout(this.reopenTimer);
+      this.hasLinkOpened = true;
+      this.rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
+      this.checkNumber = link.checkNumber;
+      this.listener.onNewLink();
+    }
+    this.listener.onHealthChange();
+  }
+}

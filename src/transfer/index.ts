@@ -1,0 +1,10 @@
+export * from './fileNames';
+export * from './hashFile';
+export * from './leftovers';
+export * from './limits';
+export * from './outgoingFile';
+export * from './record';
+export * from './receivedFiles';
+export * from './stateTable';
+export * from './Transfers';
+export type {TransferStatus} from './Transfer';
