@@ -1,0 +1,3 @@
+export * from './firebaseBackend';
+export * from './firebaseClients';
+export * from './settings';

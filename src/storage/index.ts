@@ -1,0 +1,2 @@
+export * from './historyStorage';
+export * from './profileStorage';
