@@ -4,13 +4,6 @@ import type {KeyValueStorage} from '../services';
 import {type FirebaseClients, openFirebase} from './firebaseClients';
 import type {FirebaseSettings} from './settings';
 
-declare module 'firebase/auth' {
-  // eslint-disable-next-line @typescript-eslint/no-shadow -- Types the import above.
-  function getReactNativePersistence(
-    storage: ReactNativeAsyncStorage,
-  ): Persistence;
-}
-
 /** Keeps the sign-in across restarts. */
 export function openFirebaseOnPhone(
   settings: FirebaseSettings,

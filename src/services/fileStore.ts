@@ -26,4 +26,6 @@ export interface FileStore {
   /** Names only. Android leaves out files from an earlier install. */
   list(folder: string): Promise<string[]>;
   freeBytes(): Promise<number>;
+  /** What an `Image` needs in order to show the file. */
+  uriOf(path: string): string;
 }

@@ -7,7 +7,7 @@ import type {FileStore} from './fileStore';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {Picker} from './picker';
 import type {Sharing} from './sharing';
-import type {Foreground, Links, Network, WakeLock} from './system';
+import type {Foreground, Links, Network, SystemTheme, WakeLock} from './system';
 import type {WebRtc} from './webRtc';
 
 export type * from './backend';
@@ -37,6 +37,7 @@ export interface Services {
   picker: Picker;
   sharing: Sharing;
   storage: KeyValueStorage;
+  systemTheme: SystemTheme;
   wakeLock: WakeLock;
   webRtc: WebRtc;
 }

@@ -29,6 +29,13 @@ export interface Links {
   openSettings(): Promise<void>;
 }
 
+export type Appearance = 'system' | 'light' | 'dark';
+
+export interface SystemTheme {
+  /** Makes the keyboard, pickers and share sheet match the app. */
+  follow(appearance: Appearance): void;
+}
+
 export interface WakeLock {
   setHeld(isHeld: boolean): void;
 }

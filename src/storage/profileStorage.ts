@@ -1,11 +1,14 @@
 import {v4 as uuid} from 'uuid';
 import {z} from 'zod';
-import type {Crypto, Identity, KeyValueStorage, Services} from '../services';
+import type {
+  Appearance,
+  Crypto,
+  Identity,
+  KeyValueStorage,
+  Services,
+} from '../services';
 import {defaultDisplayName, parseJson} from '../utils';
 import {FORMAT_VERSION} from './formatVersion';
-
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 export interface DeviceProfile extends Identity {
   displayName: string;
@@ -21,7 +24,7 @@ const storedProfileSchema = z.object({
     deviceId: z.uuid(),
     secret: z.string().regex(/^[0-9a-f]{64}$/),
     displayName: z.string().min(1),
-    appearance: z.enum(APPEARANCES).catch('system'),
+    appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   }),
 });
 

@@ -44,4 +44,5 @@ export const useNoticeStore = hookFor(stores => stores.notices);
 export const useProfileStore = hookFor(stores => stores.profile);
 export const useReceivedFileStore = hookFor(stores => stores.receivedFile);
 export const useSessionStore = hookFor(stores => stores.session);
+export const useSheetStore = hookFor(stores => stores.sheet);
 export const useTransferStore = hookFor(stores => stores.transfer);

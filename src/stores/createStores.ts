@@ -14,6 +14,7 @@ import {createNoticeStore} from './noticeStore';
 import {createProfileStore} from './profileStore';
 import {createReceivedFileStore} from './receivedFileStore';
 import {createSessionStore} from './sessionStore';
+import {createSheetStore} from './sheetStore';
 import {createTransferStore} from './transferStore';
 
 export type Stores = Awaited<ReturnType<typeof createStores>>;
@@ -21,9 +22,8 @@ export type Stores = Awaited<ReturnType<typeof createStores>>;
 /** Starts one device. It waits for the stored profile and for nothing else. */
 export async function createStores(services: Services) {
   const {backend, crypto, files, foreground, picker, webRtc} = services;
-  // What cannot be freed now is tried again at the next launch.
-  sweepLeftovers(files).catch(ignore);
-  picker.clearLeftovers().catch(ignore);
+  sweepLeftovers(files);
+  picker.clearLeftovers();
 
   const notices = createNoticeStore();
   const profile = createProfileStore(
@@ -79,6 +79,7 @@ export async function createStores(services: Services) {
       nearby,
       notices,
     }),
+    sheet: createSheetStore(pairing),
     transfer,
   };
 }

@@ -5,4 +5,5 @@ export {selectIsOffline} from './connectionStore';
 export type {Draft, DraftProblem, TextProblem} from './draftStore';
 export type {Notice} from './noticeStore';
 export {type PairingProblem, selectSessionState} from './sessionStore';
+export type {OpenSheet} from './sheetStore';
 export {selectIsTransferring} from './transferStore';

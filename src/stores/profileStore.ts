@@ -1,11 +1,6 @@
 import {createStore} from 'zustand/vanilla';
-import type {DeviceCard, Services} from '../services';
-import {
-  type Appearance,
-  type DeviceProfile,
-  newIdentity,
-  saveProfile,
-} from '../storage';
+import type {Appearance, DeviceCard, Services} from '../services';
+import {type DeviceProfile, newIdentity, saveProfile} from '../storage';
 import {findNameProblem, type NameProblem, tidyDisplayName} from '../utils';
 import type {NoticeStore} from './noticeStore';
 
@@ -21,10 +16,12 @@ interface ProfileState {
 export type ProfileStore = ReturnType<typeof createProfileStore>;
 
 export function createProfileStore(
-  {crypto, device, storage}: Services,
+  {crypto, device, storage, systemTheme}: Services,
   initialProfile: DeviceProfile,
   notices: NoticeStore,
 ) {
+  systemTheme.follow(initialProfile.appearance);
+
   return createStore<ProfileState>((set, get) => {
     function update(changes: Partial<DeviceProfile>) {
       const profile = {...get().profile, ...changes};
@@ -51,7 +48,10 @@ export function createProfileStore(
         return problem;
       },
 
-      setAppearance: appearance => update({appearance}),
+      setAppearance(appearance) {
+        systemTheme.follow(appearance);
+        update({appearance});
+      },
 
       async replaceIdentity() {
         const profile = {...get().profile, ...newIdentity(crypto)};

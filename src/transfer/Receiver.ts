@@ -119,6 +119,11 @@ export class Receiver extends Transfer {
   }
 
   private async verify(): Promise<void> {
+    // On iOS a write can resolve having written nothing.
+    const {size} = await this.context.files.open(this.staging.path);
+    if (size < this.offer.sizeBytes) {
+      return this.fail('noSpace');
+    }
     const sha256 = await hashFile(
       this.context,
       this.staging.path,

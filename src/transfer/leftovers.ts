@@ -2,23 +2,28 @@ import type {FileStore} from '../services';
 import {ignore} from '../utils';
 import {isStagingName} from './fileNames';
 
-/** For the app's own temporary files: the next launch sweeps what stays. */
+// These never reject: what cannot be freed now is swept at the next launch.
+
 export function discardFile(files: FileStore, path: string): Promise<void> {
   return files.delete(path).catch(ignore);
 }
 
+export async function discardFilesIn(
+  files: FileStore,
+  folder: string,
+  isLeftover: (name: string) => boolean,
+): Promise<void> {
+  const names = await files.list(folder).catch(() => []);
+  await Promise.all(
+    names
+      .filter(isLeftover)
+      .map(name => discardFile(files, `${folder}/${name}`)),
+  );
+}
+
 /** Frees what a killed app left behind. Run it before any transfer starts. */
-export async function sweepLeftovers(files: FileStore): Promise<void> {
-  const [staged, outgoing] = await Promise.all([
-    files.list(files.stagingFolder),
-    files.list(files.outgoingFolder),
-  ]);
-  const paths = [
-    // On Android, staging files lie among the user's received files.
-    ...staged
-      .filter(isStagingName)
-      .map(name => `${files.stagingFolder}/${name}`),
-    ...outgoing.map(name => `${files.outgoingFolder}/${name}`),
-  ];
-  await Promise.all(paths.map(path => discardFile(files, path)));
+export function sweepLeftovers(files: FileStore): void {
+  // On Android, staging files lie among the user's received files.
+  discardFilesIn(files, files.stagingFolder, isStagingName);
+  discardFilesIn(files, files.outgoingFolder, () => true);
 }

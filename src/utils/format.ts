@@ -23,6 +23,11 @@ export function formatBytesOf(done: number, total: number): string {
   return `${doneInUnits} / ${formatBytes(total)}`;
 }
 
+/** Rounded down, so that 100 means everything. */
+export function percentOf(done: number, total: number): number {
+  return Math.floor((done * 100) / total);
+}
+
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

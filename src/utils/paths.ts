@@ -2,10 +2,6 @@ export function folderOf(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
-export function nameOf(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 /** With its dot, or empty. `.tar.gz` counts as one extension. */
 export function extensionOf(name: string): string {
   return /(\.tar)?\.[a-z0-9]{1,16}$/i.exec(name)?.[0] ?? '';

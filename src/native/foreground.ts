@@ -1,0 +1,20 @@
+import {AppState} from 'react-native';
+import type {Foreground} from '../services';
+
+// iOS says "inactive" for system prompts and Control Centre, while the app runs on.
+const isActiveIn = (state: string) => state !== 'background';
+
+export const foreground: Foreground = {
+  isActive: () => isActiveIn(AppState.currentState),
+
+  subscribe(listener) {
+    let wasActive = foreground.isActive();
+    const subscription = AppState.addEventListener('change', state => {
+      if (isActiveIn(state) !== wasActive) {
+        wasActive = isActiveIn(state);
+        listener(wasActive);
+      }
+    });
+    return () => subscription.remove();
+  },
+};
