@@ -1,0 +1,3 @@
+export * from './DeleteFileSheet';
+export * from './HistoryList';
+export * from './RecordSheet';

@@ -1,0 +1,55 @@
+import React from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '../../theme';
+import {useTapRest} from '../controls';
+import {useIsSideways, useIsWide} from './windowShape';
+
+interface PageProps {
+  /** Under the thumb on a phone held upright; otherwise after the content. */
+  actions?: React.ReactNode;
+  centered?: boolean;
+  children: React.ReactNode;
+}
+
+export const Page: React.FC<PageProps> = ({
+  actions,
+  centered = false,
+  children,
+}) => {
+  const isSideways = useIsSideways();
+  const pinsActions = !useIsWide() && !isSideways;
+  // The second half of a double tap must not land on this page's buttons.
+  const {restStyle} = useTapRest({atFirst: true});
+  const actionGroup = actions && (
+    <View style={[styles.actions, restStyle]}>{actions}</View>
+  );
+
+  return (
+    <View style={styles.page}>
+      <ScrollView
+        contentContainerStyle={[pageColumn, centered && styles.centered]}
+        keyboardShouldPersistTaps="handled">
+        {children}
+        {!pinsActions && actionGroup}
+      </ScrollView>
+      {pinsActions && actionGroup && (
+        <View style={pageColumn}>{actionGroup}</View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  column: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  centered: {flexGrow: 1, justifyContent: 'center'},
+  actions: {gap: spacing.md},
+});
+
+export const pageColumn = styles.column;

@@ -1,0 +1,84 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  BAR_FONT_SCALE_LIMIT,
+  radii,
+  spacing,
+  themedStyles,
+  useColors,
+} from '../../theme';
+import {AppText, Tappable} from '../controls';
+import {HistoryIcon, SendIcon, SettingsIcon} from '../icons';
+import type {TabName} from './routes';
+
+const TABS = [
+  {name: 'Share', TabIcon: SendIcon},
+  {name: 'History', TabIcon: HistoryIcon},
+  {name: 'Settings', TabIcon: SettingsIcon},
+] as const;
+
+export interface TabSelection {
+  activeTab: TabName;
+  onSelect(tab: TabName): void;
+}
+
+export const TabBar: React.FC<TabSelection & {place: 'header' | 'bottom'}> = ({
+  activeTab,
+  onSelect,
+  place,
+}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const isInHeader = place === 'header';
+
+  return (
+    <View role="tablist" style={[styles.bar, !isInHeader && styles.bottomBar]}>
+      {TABS.map(({name, TabIcon}) => {
+        const isActive = name === activeTab;
+        const color = isActive ? 'brandText' : 'secondaryText';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            label={t(`tabs.${name}`)}
+            onPress={() => onSelect(name)}
+            style={[
+              styles.tab,
+              isInHeader && styles.headerTab,
+              isActive && styles.activeTab,
+            ]}>
+            <TabIcon size={isInHeader ? 20 : 22} color={colors[color]} />
+            <AppText
+              variant={isInHeader ? 'body' : 'caption'}
+              color={color}
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+              {t(`tabs.${name}`)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: {flexDirection: 'row', gap: spacing.sm},
+  bottomBar: {
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  tab: {
+    minWidth: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+  },
+  headerTab: {flexDirection: 'row', gap: spacing.sm},
+  activeTab: {backgroundColor: colors.tint},
+}));

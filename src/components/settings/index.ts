@@ -1,0 +1,4 @@
+export * from './AboutCard';
+export * from './AppearancePicker';
+export * from './DeviceNameCard';
+export * from './RenameSheet';

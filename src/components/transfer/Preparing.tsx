@@ -1,0 +1,26 @@
+import React from 'react';
+import {useTranslation} from 'react-i18next';
+import {type Draft, useDraftStore} from '../../stores';
+import {Button} from '../controls';
+import {Page} from '../layout';
+import {FileHero} from './FileHero';
+import {ProgressFigures} from './ProgressFigures';
+
+export const Preparing: React.FC<{draft: Draft; preparedBytes: number}> = ({
+  draft,
+  preparedBytes,
+}) => {
+  const {t} = useTranslation();
+  const discard = useDraftStore(state => state.discard);
+  return (
+    <Page actions={<Button label={t('actions.cancel')} onPress={discard} />}>
+      <FileHero file={draft} detail={t('transfer.preparingDetail')}>
+        <ProgressFigures
+          label={t('transfer.preparing')}
+          doneBytes={preparedBytes}
+          totalBytes={draft.sizeBytes}
+        />
+      </FileHero>
+    </Page>
+  );
+};

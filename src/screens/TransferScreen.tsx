@@ -1,0 +1,45 @@
+import React, {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StackFrame, useIsWide, useStackNavigation} from '../components/layout';
+import {TransferPanel, useTransferStage} from '../components/transfer';
+import {useDraftStore, useTransferStore} from '../stores';
+
+export const TransferScreen: React.FC = () => {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const stage = useTransferStage();
+  const isWide = useIsWide();
+  const direction = useTransferStore(
+    state => state.current?.record.direction ?? 'send',
+  );
+  const discard = useDraftStore(state => state.discard);
+  const closeResult = useDraftStore(state => state.closeResult);
+
+  useEffect(() => {
+    // In a wide window, Share shows the same panel.
+    if (stage === 'idle' || isWide) {
+      return navigation.isFocused() ? navigation.goBack() : undefined;
+    }
+    // Going back leaves a running transfer running, and closes anything else.
+    if (stage !== 'running') {
+      return navigation.addListener(
+        'beforeRemove',
+        stage === 'result' ? closeResult : discard,
+      );
+    }
+  }, [stage, isWide, navigation, closeResult, discard]);
+
+  const titles = {
+    idle: '',
+    confirm: t('transfer.confirmTitle'),
+    preparing: t('transfer.preparing'),
+    running: t(`transfer.${direction}.running`),
+    result: t(`transfer.${direction}.result`),
+  };
+
+  return (
+    <StackFrame title={titles[stage]}>
+      <TransferPanel />
+    </StackFrame>
+  );
+};
