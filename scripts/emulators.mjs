@@ -1,0 +1,30 @@
+import {execFileSync, spawnSync} from 'node:child_process';
+
+export const EMULATOR_ARGUMENTS = [
+  '--only',
+  'auth,firestore,functions',
+  '--project',
+  'demo-sidepass',
+];
+
+export const EMULATOR_ENVIRONMENT = {
+  ...process.env,
+  // Otherwise the CLI probes for a cloud metadata server.
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
+  // In seconds. The default is too short for a busy computer.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+};
+
+export function prepareEmulators() {
+  for (const program of ['firebase', 'java']) {
+    if (spawnSync('which', [program]).status !== 0) {
+      console.error(
+        `"${program}" is not on your PATH. The README lists what to have first.`,
+      );
+      process.exit(1);
+    }
+  }
+  execFileSync('tsc', ['--project', 'functions'], {stdio: 'inherit'});
+}
