@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Sidepass</string>
+    <string name="app_name">順手傳</string>
 </resources>
