@@ -7,6 +7,7 @@ import {createServer} from 'vite';
 import {
   EMULATOR_ARGUMENTS,
   EMULATOR_ENVIRONMENT,
+  isRoutineLine,
   prepareEmulators,
 } from './emulators.mjs';
 
@@ -25,7 +26,9 @@ function start(program, args, onLine = () => {}) {
   });
   running.add(child);
   createInterface(child.stdout).on('line', line => {
-    console.log(`[${program}] ${line}`);
+    if (!isRoutineLine(line)) {
+      console.log(`[${program}] ${line}`);
+    }
     onLine(line);
   });
   child.on('exit', () => {

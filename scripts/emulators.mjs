@@ -17,6 +17,13 @@ export const EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
 };
 
+/** The Functions emulator prints several lines for every call. */
+export function isRoutineLine(line) {
+  return /"severity":"DEBUG"|functions: (Beginning execution|Finished)/.test(
+    line,
+  );
+}
+
 export function prepareEmulators() {
   for (const program of ['firebase', 'java']) {
     if (spawnSync('which', [program]).status !== 0) {

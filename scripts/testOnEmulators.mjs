@@ -1,10 +1,12 @@
 // Runs the tests that need the emulators. Arguments go to Jest.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {createInterface} from 'node:readline';
 import {build, preview} from 'vite';
 import {
   EMULATOR_ARGUMENTS,
   EMULATOR_ENVIRONMENT,
+  isRoutineLine,
   prepareEmulators,
 } from './emulators.mjs';
 
@@ -25,12 +27,17 @@ const server = await preview({
 });
 const tests = spawn(
   'firebase',
-  ['emulators:exec', ...EMULATOR_ARGUMENTS, '--log-verbosity', 'QUIET', jest],
+  ['emulators:exec', ...EMULATOR_ARGUMENTS, jest],
   {
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: {...EMULATOR_ENVIRONMENT, PREVIEW_URL: server.resolvedUrls.local[0]},
   },
 );
+createInterface(tests.stdout).on('line', line => {
+  if (!isRoutineLine(line)) {
+    console.log(line);
+  }
+});
 const [exitCode] = await once(tests, 'exit');
 await server.close();
 process.exit(exitCode ?? 1);

@@ -20,12 +20,20 @@ import {
 } from './standIns/system';
 import {SWITCH_NAMES, switches} from './switches';
 
+declare global {
+  interface Window {
+    /** Stands in for the system's file browser. */
+    previewFiles?: BrowserFileStore;
+  }
+}
+
 export async function createPreviewServices(
   name: string,
   address: URLSearchParams,
 ): Promise<Services> {
   const platform = platformSchema.catch('phone').parse(address.get('platform'));
   const files = new BrowserFileStore();
+  window.previewFiles = files;
 
   switches.subscribe(state => (files.corruptsOneByte = state.corruptOneByte));
   switches.setState({camera: platform !== 'desktop'});

@@ -5,9 +5,9 @@ import type {Candidates, Hello} from './sessionSignals';
 export type Role = 'host' | 'guest';
 
 /** How long a rebuilt link may take to open once the host has answered. */
-const REOPEN_LIMIT_MS = 5_000;
-/** Outlasts a transfer's 30 s, then stops spending writes on a lost peer. */
-const MAX_REBUILDS_IN_A_ROW = 8;
+const RETRY_MS = 5_000;
+/** These outlast a transfer's 30 s. Later waits double, as each try costs writes. */
+const QUICK_RETRIES = 8;
 
 export interface LinkKeeperListener extends LaneListener {
   onNewLink(): void;
@@ -24,8 +24,8 @@ export class LinkKeeper {
   private link: Link | null = null;
   private hasLinkOpened = false;
   private attempt = 0;
-  private rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
-  private reopenTimer?: ReturnType<typeof setTimeout>;
+  private retriesInARow = 0;
+  private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly role: Role,
@@ -45,7 +45,7 @@ export class LinkKeeper {
   /** Starts on a link unless there is a usable one. */
   connect(): void {
     if (!this.hasLinkOpened) {
-      this.rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
+      this.retriesInARow = 0;
       this.renew();
     }
   }
@@ -71,7 +71,7 @@ export class LinkKeeper {
   }
 
   close(): void {
-    clearTimeout(this.reopenTimer);
+    clearTimeout(this.retryTimer);
     this.link?.close();
     this.link = null;
     this.hasLinkOpened = false;
@@ -84,16 +84,23 @@ export class LinkKeeper {
     this.link.takeAnswers(answers);
     // A link built with Wi-Fi off has no candidates, so it would never fail.
     if (attempt > 1) {
-      clearTimeout(this.reopenTimer);
-      this.reopenTimer = setTimeout(() => this.renew(), REOPEN_LIMIT_MS);
+      this.retryLater();
     }
+  }
+
+  private retryLater(): void {
+    const doublings = Math.max(0, this.retriesInARow - QUICK_RETRIES);
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => {
+      this.retriesInARow += 1;
+      this.renew();
+    }, RETRY_MS * 2 ** doublings);
   }
 
   private renew(): void {
     if (this.role === 'host') {
       this.listener.sendHello(this.attempt, []);
-    } else if (this.rebuildsLeft > 0) {
-      this.rebuildsLeft -= 1;
+    } else {
       this.startLink(this.attempt + 1).offer();
     }
   }
@@ -115,16 +122,17 @@ export class LinkKeeper {
 
   private handleHealthChange(link: Link): void {
     if (link.health === 'failed') {
-      // The guest retries a link that never opened, so the host need not ask.
-      const shouldRenew = this.role === 'guest' || this.hasLinkOpened;
+      const hadOpened = this.hasLinkOpened;
       this.close();
-      if (shouldRenew) {
+      if (hadOpened) {
         this.renew();
+      } else if (this.role === 'guest') {
+        this.retryLater();
       }
     } else if (link.health === 'open' && !this.hasLinkOpened) {
-      clearTimeout(this.reopenTimer);
+      clearTimeout(this.retryTimer);
       this.hasLinkOpened = true;
-      this.rebuildsLeft = MAX_REBUILDS_IN_A_ROW;
+      this.retriesInARow = 0;
       this.checkNumber = link.checkNumber;
       this.listener.onNewLink();
     }

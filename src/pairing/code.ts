@@ -1,6 +1,9 @@
-import {findInvite} from './invite';
+import {CODE_PATTERN, findInvite} from './invite';
 
 export const CODE_LENGTH = 4;
+
+/** In a pasted message whose link a chat app has cut off. */
+const CODE_AS_A_WORD = new RegExp(`\\b${CODE_PATTERN}\\b`);
 
 export type CodeProblem = 'confusableCharacter' | 'wrongCodeLength';
 
@@ -13,7 +16,8 @@ export interface CodeInput {
 /** Reads a code as people type or paste it: any case, width or spacing. */
 export function readCodeInput(text: string): CodeInput {
   const halfWidth = text.normalize('NFKC');
-  const code = halfWidth.replace(/[^A-Za-z0-9]/g, '').toUpperCase();
+  const characters = halfWidth.replace(/[^A-Za-z0-9]/g, '').toUpperCase();
+  const code = CODE_AS_A_WORD.exec(halfWidth)?.[0] ?? characters;
   return findInvite(halfWidth) ?? {code, deviceId: null};
 }
 

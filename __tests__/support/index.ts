@@ -1,0 +1,3 @@
+export * from './clock';
+export * from './files';
+export * from './World';
