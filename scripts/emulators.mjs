@@ -1,4 +1,5 @@
-import {execFileSync, spawnSync} from 'node:child_process';
+import {execFileSync} from 'node:child_process';
+import {requirePrograms} from './requirePrograms.mjs';
 
 export const EMULATOR_ARGUMENTS = [
   '--only',
@@ -25,13 +26,6 @@ export function isRoutineLine(line) {
 }
 
 export function prepareEmulators() {
-  for (const program of ['firebase', 'java']) {
-    if (spawnSync('which', [program]).status !== 0) {
-      console.error(
-        `"${program}" is not on your PATH. The README lists what to have first.`,
-      );
-      process.exit(1);
-    }
-  }
+  requirePrograms(['firebase', 'java'], 'README.md');
   execFileSync('tsc', ['--project', 'functions'], {stdio: 'inherit'});
 }

@@ -3,6 +3,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {build, preview} from 'vite';
+import {buildNodeTools} from './buildNodeTools.mjs';
 import {
   EMULATOR_ARGUMENTS,
   EMULATOR_ENVIRONMENT,
@@ -20,7 +21,7 @@ const jest = `jest ${jestArguments.join(
 )} --runInBand --selectProjects emulated`;
 
 prepareEmulators();
-await build(viteOptions);
+await Promise.all([build(viteOptions), buildNodeTools()]);
 const server = await preview({
   ...viteOptions,
   preview: {host: '127.0.0.1', port: 5174},

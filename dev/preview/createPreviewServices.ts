@@ -4,6 +4,7 @@ import {platformSchema} from '../../src/pairing/deviceCard';
 import type {Services} from '../../src/services';
 import {version} from '../../package.json';
 import {createEmulatedBackend, emulatorSettings} from '../emulators';
+import {chooseEmulatorHost} from './chooseEmulatorHost';
 import {BrowserFileStore} from './standIns/BrowserFileStore';
 import {camera} from './standIns/camera';
 import {loadCrypto} from './standIns/crypto';
@@ -44,7 +45,7 @@ export async function createPreviewServices(
   return {
     backend: createEmulatedBackend(
       openFirebase(emulatorSettings, browserLocalPersistence, name),
-      '127.0.0.1',
+      await chooseEmulatorHost(),
     ),
     camera,
     crypto: await loadCrypto(),
