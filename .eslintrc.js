@@ -1,4 +1,4 @@
-const fromFolder = name => [`**/${name}`, `**/${name}/**`];
+const fromFolder = name => [`**/${name}`];
 
 const noDev = {
   group: fromFolder('dev'),
@@ -83,6 +83,15 @@ module.exports = {
   overrides: [
     restrictImports(['index.js', 'App.tsx'], [noDev, noFirebase]),
     restrictImports(['src/**'], appRules),
+    restrictImports(
+      ['src/services/**'],
+      [
+        noDev,
+        noFirebase,
+        noDeviceLibraries,
+        {group: ['../*'], message: 'The interfaces depend on nothing.'},
+      ],
+    ),
     restrictImports(['src/stores/**'], [...appRules, noScreens]),
     restrictImports(
       ['src/{pairing,transfer,storage,utils}/**'],
@@ -112,6 +121,7 @@ module.exports = {
         ],
       },
     },
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.mjs'],
       env: {node: true, es2022: true},

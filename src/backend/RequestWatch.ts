@@ -26,6 +26,8 @@ export class RequestWatch {
     hostId: string,
     onRequest: (request: PairingRequest) => void,
   ): Promise<void> {
+    // A later watch starts from the cache, so at first that proves nothing.
+    let cacheMeansOffline = this.stop === null;
     if (this.stop) {
       this.stop();
       // Left alone, Firestore would wait out a back-off of up to a minute.
@@ -43,13 +45,13 @@ export class RequestWatch {
         {includeMetadataChanges: true},
         {
           next: snapshot => {
-            if (snapshot.metadata.fromCache) {
-              return fail();
+            if (!snapshot.metadata.fromCache) {
+              cacheMeansOffline = true;
+              resolve();
+              this.takeNewRequests(snapshot).forEach(onRequest);
+            } else if (cacheMeansOffline) {
+              fail();
             }
-            resolve();
-            this.takeNewRequests(snapshot).forEach(request =>
-              onRequest(request),
-            );
           },
           error: fail,
         },

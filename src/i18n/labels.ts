@@ -82,7 +82,6 @@ export const labels = {
     verifying: '正在檢查完整性 {{percent}}%',
     reconnecting: '連線中斷，正在重新連線…',
     peerAway: '對方暫時離開了 App，正在等待…',
-    keepOpen: '傳輸完成前，請保持 App 開啟',
     progress: '傳輸進度',
     secondsLeft: '{{speed}}/s・剩 {{seconds}} 秒',
     minutesLeft: '{{speed}}/s・剩 {{minutes}} 分鐘',

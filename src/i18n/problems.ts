@@ -6,6 +6,10 @@ export const problems = {
   // Connectivity
   noWifi: {title: SAME_WIFI, hint: '連上 Wi-Fi 後就能配對。'},
   serviceUnreachable: {
+    title: '無法連上配對服務',
+    hint: '請確認 Wi-Fi 可以上網，然後再試一次。',
+  },
+  serviceDown: {
     title: SAME_WIFI,
     hint: '目前無法連上配對服務，恢復後會自動連線。',
   },
@@ -132,6 +136,7 @@ export const notices = {
   copied: '已複製到剪貼簿',
   deleteFailed: '無法刪除，請稍後再試',
   fileMissing: '找不到檔案，它可能已被移動或刪除',
+  keepOpen: '傳輸完成前，請保持 App 開啟',
   offerWithdrawn: '對方的傳送要求已結束',
   openFailed: '無法開啟這個連結',
   saveFailed: '無法儲存變更，請檢查儲存空間',

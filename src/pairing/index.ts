@@ -3,4 +3,4 @@ export * from './invite';
 export * from './nearbyRecord';
 export * from './Pairing';
 export type {Lane} from './Lane';
-export type {Peer, Session} from './Session';
+export {type Peer, Session} from './Session';

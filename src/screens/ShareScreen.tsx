@@ -15,6 +15,7 @@ import {
 import {DeviceNameCard} from '../components/settings';
 import {
   PickActions,
+  PickStatus,
   RunningTransferRow,
   TransferPanel,
 } from '../components/transfer';
@@ -27,6 +28,7 @@ import {
   useSheetStore,
 } from '../stores';
 import {themedStyles} from '../theme';
+import {useStayInAppDuringTransfer} from './useStayInAppDuringTransfer';
 
 export const ShareScreen: React.FC = () => {
   const {t} = useTranslation();
@@ -37,6 +39,7 @@ export const ShareScreen: React.FC = () => {
   const peer = useSessionStore(state => state.peer);
   const offersScan = useCameraStore(state => state.offersScan);
   const openSheet = useSheetStore(state => state.open);
+  useStayInAppDuringTransfer();
 
   const noTransfer = (
     <Page centered>
@@ -51,7 +54,8 @@ export const ShareScreen: React.FC = () => {
   return (
     <View style={styles.panes}>
       <View style={styles.pane}>
-        <Page>
+        {/* The key scrolls a new peer's card into view. */}
+        <Page key={peer?.peerDeviceId}>
           <ConnectionBanner />
           <OutdatedInviteBanner />
           {isDesktop && (
@@ -75,6 +79,7 @@ export const ShareScreen: React.FC = () => {
             <NearbyList />
           </Section>
         </Page>
+        <PickStatus />
         {!isDesktop && (
           <View style={styles.pinned}>
             <CodeField />

@@ -1,12 +1,24 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import React from 'react';
-import {TabFrame, type TabName, type TabRoutes} from '../components/layout';
+import {TabFrame, type TabRoutes} from '../components/layout';
 import {HistoryScreen} from './HistoryScreen';
 import {SettingsScreen} from './SettingsScreen';
 import {ShareScreen} from './ShareScreen';
 import {useRevealTransfer} from './useRevealTransfer';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const drawFrame: React.ComponentProps<typeof Tabs.Navigator>['layout'] = ({
+  children,
+  state,
+  navigation,
+}) => (
+  <TabFrame
+    activeTab={state.routeNames[state.index] ?? 'Share'}
+    onSelect={tab => navigation.navigate(tab)}>
+    {children}
+  </TabFrame>
+);
 
 export const TabsScreen: React.FC = () => {
   useRevealTransfer();
@@ -16,13 +28,7 @@ export const TabsScreen: React.FC = () => {
       screenOptions={{headerShown: false}}
       // TabFrame draws the tabs, at the bottom or in the header.
       tabBar={() => null}
-      layout={({children, state, navigation}) => (
-        <TabFrame
-          activeTab={state.routeNames[state.index] as TabName}
-          onSelect={tab => navigation.navigate(tab)}>
-          {children}
-        </TabFrame>
-      )}>
+      layout={drawFrame}>
       <Tabs.Screen name="Share" component={ShareScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />

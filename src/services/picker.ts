@@ -17,5 +17,5 @@ export interface Picker {
   pickFile(): Promise<PickResult>;
   pickMedia(): Promise<PickResult>;
   /** Deletes the copies that a pick leaves if the app is killed during it. */
-  clearLeftovers(): void;
+  clearLeftovers(): Promise<void>;
 }

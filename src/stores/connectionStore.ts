@@ -6,7 +6,7 @@ const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 8_000;
 
 interface ConnectionState {
-  status: 'connecting' | 'online' | 'noWifi' | 'serviceUnreachable';
+  status: 'connecting' | 'online' | 'noWifi' | 'serviceDown';
   subnet: Subnet | null;
   /** Waits for the outcome if the app is still connecting. */
   isOnline(): Promise<boolean>;
@@ -15,7 +15,7 @@ interface ConnectionState {
 export type ConnectionStore = ReturnType<typeof createConnectionStore>;
 
 export function selectIsOffline({status}: ConnectionState): boolean {
-  return status === 'noWifi' || status === 'serviceUnreachable';
+  return status === 'noWifi' || status === 'serviceDown';
 }
 
 export function createConnectionStore(
@@ -72,7 +72,7 @@ export function createConnectionStore(
 
   function retryLater() {
     dropAttempts();
-    store.setState({status: 'serviceUnreachable'});
+    store.setState({status: 'serviceDown'});
     retryTimer = setTimeout(connect, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, LONGEST_RETRY_MS);
   }
@@ -91,7 +91,7 @@ export function createConnectionStore(
     }
   });
   foreground.subscribe(isActive => {
-    if (isActive && store.getState().status === 'serviceUnreachable') {
+    if (isActive && store.getState().status === 'serviceDown') {
       connect();
     }
   });

@@ -21,7 +21,7 @@ interface HistoryState {
 }
 
 export function createHistoryStore(
-  {files, storage}: Services,
+  {files, storage}: Pick<Services, 'files' | 'storage'>,
   {transfers, notices}: {transfers: Transfers; notices: NoticeStore},
 ) {
   // One change at a time, and none before the stored records are in.

@@ -79,7 +79,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  filled: {minHeight: 50, borderRadius: radii.card},
+  filled: {
+    minHeight: 50,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.card,
+  },
   pair: {flexDirection: 'row', gap: spacing.md},
-  half: {flex: 1},
+  half: {flex: 1, paddingHorizontal: spacing.sm},
 });

@@ -39,7 +39,7 @@ export const Headline: React.FC<HeadlineProps> = ({
 const styles = StyleSheet.create({
   headline: {
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, {useState} from 'react';
 import {View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {spacing, themedStyles} from '../../theme';
@@ -9,7 +9,7 @@ export const SwipeToDelete: React.FC<
   React.PropsWithChildren<{record: TransferRecord}>
 > = ({record, children}) => {
   const styles = useStyles();
-  const [isOpen, setOpen] = React.useState(false);
+  const [isOpen, setOpen] = useState(false);
 
   // The buttons mount as the row opens, so they check for the file afresh.
   const renderActions = () => (

@@ -5,7 +5,7 @@ import {useTapRest} from '../controls';
 import {useIsSideways, useIsWide} from './windowShape';
 
 interface PageProps {
-  /** Under the thumb on a phone held upright; otherwise after the content. */
+  /** Pinned under the thumb on a phone; after the content in a wide window. */
   actions?: React.ReactNode;
   centered?: boolean;
   children: React.ReactNode;
@@ -17,11 +17,13 @@ export const Page: React.FC<PageProps> = ({
   children,
 }) => {
   const isSideways = useIsSideways();
-  const pinsActions = !useIsWide() && !isSideways;
+  const pinsActions = !useIsWide();
   // The second half of a double tap must not land on this page's buttons.
   const {restStyle} = useTapRest({atFirst: true});
   const actionGroup = actions && (
-    <View style={[styles.actions, restStyle]}>{actions}</View>
+    <View style={[styles.actions, isSideways && styles.actionRow, restStyle]}>
+      {actions}
+    </View>
   );
 
   return (
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
   },
   centered: {flexGrow: 1, justifyContent: 'center'},
   actions: {gap: spacing.md},
+  actionRow: {flexDirection: 'row-reverse', justifyContent: 'center'},
 });
 
 export const pageColumn = styles.column;

@@ -42,10 +42,11 @@ export const Sheet: React.FC<SheetProps> = ({
       deviceWidth={width}
       deviceHeight={height}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      useNativeDriver
       backdropOpacity={0.6}
       // The second half of the double tap that opened it must not close it.
       onBackdropPress={restStyle ? ignore : onClose}
-      onBackButtonPress={onClose}
+      onBackButtonPress={onClose ?? ignore}
       style={[
         styles.modal,
         isWide && styles.centered,

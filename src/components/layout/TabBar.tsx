@@ -11,6 +11,7 @@ import {
 import {AppText, Tappable} from '../controls';
 import {HistoryIcon, SendIcon, SettingsIcon} from '../icons';
 import type {TabName} from './routes';
+import {useIsSideways} from './windowShape';
 
 const TABS = [
   {name: 'Share', TabIcon: SendIcon},
@@ -32,6 +33,7 @@ export const TabBar: React.FC<TabSelection & {place: 'header' | 'bottom'}> = ({
   const styles = useStyles();
   const colors = useColors();
   const isInHeader = place === 'header';
+  const isInline = useIsSideways() || isInHeader;
 
   return (
     <View role="tablist" style={[styles.bar, !isInHeader && styles.bottomBar]}>
@@ -47,12 +49,12 @@ export const TabBar: React.FC<TabSelection & {place: 'header' | 'bottom'}> = ({
             onPress={() => onSelect(name)}
             style={[
               styles.tab,
-              isInHeader && styles.headerTab,
+              isInline && styles.inlineTab,
               isActive && styles.activeTab,
             ]}>
-            <TabIcon size={isInHeader ? 20 : 22} color={colors[color]} />
+            <TabIcon size={isInline ? 20 : 22} color={colors[color]} />
             <AppText
-              variant={isInHeader ? 'body' : 'caption'}
+              variant={isInline ? 'body' : 'caption'}
               color={color}
               maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
               {t(`tabs.${name}`)}
@@ -68,7 +70,7 @@ const useStyles = themedStyles(colors => ({
   bar: {flexDirection: 'row', gap: spacing.sm},
   bottomBar: {
     justifyContent: 'space-evenly',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
@@ -79,6 +81,6 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
-  headerTab: {flexDirection: 'row', gap: spacing.sm},
+  inlineTab: {flexDirection: 'row', gap: spacing.sm},
   activeTab: {backgroundColor: colors.tint},
 }));

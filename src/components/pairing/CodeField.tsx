@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   cells: {flex: 5},
   // iOS sends no touches to a view that is fully transparent.
   input: {...StyleSheet.absoluteFill, opacity: 0.02, color: 'transparent'},
-  button: {flex: 2},
+  button: {flex: 2, paddingHorizontal: spacing.xs},
 });

@@ -56,7 +56,6 @@ export const Viewfinder: React.FC<{onClose(): void; onError(): void}> = ({
         icon={KeyboardIcon}
         label={t('scanner.typeInstead')}
         onPress={onClose}
-        style={styles.button}
       />
     </View>
   );
@@ -82,5 +81,4 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 3,
     borderColor: colors.onBrand,
   },
-  button: {paddingHorizontal: spacing.xl},
 }));

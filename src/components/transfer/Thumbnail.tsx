@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
 import {useServices} from '../../stores';
 import {themedStyles} from '../../theme';
+import {useIsShort} from '../layout';
 
 /** Shows nothing for a file that is not an image the system can draw. */
 export const Thumbnail: React.FC<{file: {path: string; mimeType: string}}> = ({
@@ -10,6 +11,7 @@ export const Thumbnail: React.FC<{file: {path: string; mimeType: string}}> = ({
 }) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isShort = useIsShort();
   const {files} = useServices();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = useMemo(
@@ -29,11 +31,12 @@ export const Thumbnail: React.FC<{file: {path: string; mimeType: string}}> = ({
       // Android would otherwise decode a large photo at its full size.
       resizeMethod="resize"
       onError={() => setFailedUri(uri)}
-      style={styles.image}
+      style={[styles.image, isShort && styles.shortImage]}
     />
   );
 };
 
 const useStyles = themedStyles(colors => ({
   image: {height: 200, backgroundColor: colors.raised},
+  shortImage: {height: 96},
 }));

@@ -29,7 +29,7 @@ export const TransferProgress: React.FC<{status: TransferStatus}> = ({
           onPress={cancel}
         />
       }>
-      <Banner tone="warning" title={t('transfer.keepOpen')} />
+      <Banner tone="warning" title={t('notices.keepOpen')} />
       {isWaiting && <ConnectionBanner />}
       {isPeerAway && <Banner tone="warning" title={t('transfer.peerAway')} />}
       {!isPeerAway && !isLinkOpen && (

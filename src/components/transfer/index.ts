@@ -1,6 +1,7 @@
 export * from './FileSummary';
 export * from './IncomingOfferSheet';
 export * from './PickActions';
+export * from './PickStatus';
 export * from './problemOf';
 export * from './ReceivedText';
 export * from './RunningTransferRow';
