@@ -98,7 +98,7 @@ test('a photo shows its thumbnail before sending and after receiving', async () 
   const widthOfThumbnailOn = ({page}) =>
     page
       .getByAltText('圖片預覽')
-      .evaluate(async image => image.decode().then(() => image.naturalWidth));
+      .evaluate(image => image.decode().then(() => image.naturalWidth));
   await sender.pick(
     '照片或影片',
     onDisk({name: 'shot.png', bytes: await sender.page.screenshot()}),

@@ -1,10 +1,4 @@
-import {
-  collection,
-  deleteDoc,
-  getDoc,
-  getDocs,
-  setDoc,
-} from 'firebase/firestore';
+import {deleteDoc, getDoc, getDocs, setDoc} from 'firebase/firestore';
 import {
   docAs,
   setUpRules,

@@ -27,13 +27,13 @@ test('says that the service is unreachable on a first launch without it', async 
   const world = new World();
   world.server.setDown(true);
   const device = await world.addDevice();
-  expect(device.connection.status).toBe('serviceUnreachable');
+  expect(device.connection.status).toBe('serviceDown');
 });
 
 test('notices the back end going down', async () => {
   const {world, host} = await twoDevices();
   world.server.setDown(true);
-  expect(host.connection.status).toBe('serviceUnreachable');
+  expect(host.connection.status).toBe('serviceDown');
 });
 
 test('can pair again within ten seconds of a long outage ending', async () => {

@@ -13,7 +13,6 @@ import {
   settle,
   sleep,
   slowDownReads,
-  transferFile,
   until,
 } from '../support';
 

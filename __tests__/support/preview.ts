@@ -67,8 +67,10 @@ class PreviewDevice {
     return this.page.getByRole(role, {name, exact: true});
   }
 
-  tap(name, role) {
-    return this.control(name, role).click();
+  async tap(name, role) {
+    // Chromium draws a tab that is behind another only once a second.
+    await this.page.bringToFront();
+    await this.control(name, role).click();
   }
 
   /** Waits until the text is on screen, and returns it. */

@@ -1,7 +1,9 @@
+import {Dimensions} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import {setUpTests} from 'react-native-reanimated';
 
 setUpTests();
+Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
