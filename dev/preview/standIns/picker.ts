@@ -36,6 +36,6 @@ export function createPicker(files: BrowserFileStore): Picker {
     pickFile: () => pick(''),
     pickMedia: () => pick('image/*,video/*'),
     // The browser's chooser makes no copies.
-    clearLeftovers() {},
+    async clearLeftovers() {},
   };
 }
