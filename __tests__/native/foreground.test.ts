@@ -18,3 +18,13 @@ test('a trip to another app is one absence', () => {
     true,
   ]);
 });
+
+test.each([
+  [['inactive', 'active'], 1],
+  [['inactive', 'background', 'active'], 0],
+])('the states %j uncover the app %i times', (states, times) => {
+  const listener = jest.fn();
+  foreground.onUncovered(listener);
+  states.forEach(AppState.addEventListener.mock.lastCall[1]);
+  expect(listener).toHaveBeenCalledTimes(times);
+});

@@ -9,7 +9,7 @@ async function showHistoryAfterReceiving({corruptsOneByte = false} = {}) {
   await transferFile(devices, aFile('a.pdf'));
   recipient.draft.closeResult();
   await show(recipient);
-  await tap('記錄', 'tab');
+  await tap('記錄');
   return recipient;
 }
 
@@ -20,7 +20,7 @@ function onRow(event) {
 
 test('says that there are no transfers yet', async () => {
   await show(await new World().addDevice({hasWifi: false}));
-  await tap('記錄', 'tab');
+  await tap('記錄');
   expect(screen.getByText('尚無傳輸記錄')).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import {show, tap, typeInto} from '../support/screen';
 async function showTab(tab, options) {
   const device = await new World().addDevice(options);
   await show(device);
-  await tap(tab, 'tab');
+  await tap(tab);
   return device;
 }
 

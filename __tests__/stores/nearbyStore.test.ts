@@ -73,3 +73,13 @@ test('checks a denied permission again on return to the app', async () => {
   await settle();
   expect(device.nearby.isDenied).toBe(false);
 });
+
+test('does not take a slow answer to the permission prompt for a denial', async () => {
+  const device = await new World().addDevice({}, each =>
+    each.openLocalNetworkPrompt(),
+  );
+  await elapse(20 * SECOND);
+  device.allowLocalNetwork();
+  await settle();
+  expect(device.nearby).toMatchObject({isDenied: false, isSearching: true});
+});

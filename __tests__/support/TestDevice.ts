@@ -10,6 +10,7 @@ export class TestDevice {
   files = new MemoryFileStore();
   storage = new MemoryStorage();
   isActive = true;
+  isCovered = false;
   isAwake = false;
 
   constructor(
@@ -46,6 +47,8 @@ export class TestDevice {
       foreground: {
         isActive: () => this.isActive,
         subscribe: listener => events.on('foreground', listener),
+        isCovered: () => this.isCovered,
+        onUncovered: listener => events.on('uncovered', listener),
       },
       links: {
         subscribe: listener => events.on('link', listener),
@@ -106,6 +109,17 @@ export class TestDevice {
       this.isActive = isActive;
       this.events.emit('foreground', isActive);
     }
+  }
+
+  /** As on a first launch on iOS, where the check reads denied while the prompt is open. */
+  openLocalNetworkPrompt() {
+    this.isCovered = true;
+    this.services.discovery.isAllowed.mockResolvedValueOnce(false);
+  }
+
+  allowLocalNetwork() {
+    this.isCovered = false;
+    this.events.emit('uncovered');
   }
 
   setWifi(hasWifi) {

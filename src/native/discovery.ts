@@ -3,6 +3,8 @@ import type {Discovery, ServiceRecord} from '../services';
 import {createQueue, ignore} from '../utils';
 
 const SERVICE_TYPE = {type: 'sidepass', protocol: 'udp'};
+/** The library's permission probe always listens on TCP. */
+const PROBE_TYPE = {...SERVICE_TYPE, protocol: 'tcp'};
 /** Nothing listens on it, but a service must have a port. */
 const DISCARD_PORT = 9;
 const IOS_POLICY_DENIED = -65570;
@@ -33,7 +35,7 @@ export function createDiscovery(): Discovery {
   return {
     async isAllowed() {
       const access = await zeroconf
-        .checkLocalNetworkAccess(SERVICE_TYPE)
+        .checkLocalNetworkAccess(PROBE_TYPE)
         .catch(() => 'unknown');
       return access !== 'denied';
     },

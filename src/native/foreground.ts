@@ -17,4 +17,17 @@ export const foreground: Foreground = {
     });
     return () => subscription.remove();
   },
+
+  isCovered: () => AppState.currentState === 'inactive',
+
+  onUncovered(listener) {
+    let wasCovered = foreground.isCovered();
+    const subscription = AppState.addEventListener('change', state => {
+      if (wasCovered && state === 'active') {
+        listener();
+      }
+      wasCovered = state === 'inactive';
+    });
+    return () => subscription.remove();
+  },
 };

@@ -4,6 +4,9 @@ export interface Foreground {
   isActive(): boolean;
   /** Called on changes only. */
   subscribe(listener: (isActive: boolean) => void): Unsubscribe;
+  /** On iOS, a system prompt covers the app without sending it away. */
+  isCovered(): boolean;
+  onUncovered(listener: () => void): Unsubscribe;
 }
 
 export interface Subnet {

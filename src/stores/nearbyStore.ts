@@ -26,6 +26,7 @@ export function createNearbyStore(
   let isOnWifi = false;
   let published: ServiceRecord | null = null;
   let firstAccessCheck: Promise<void> | undefined;
+  let latestAccessCheck = 0;
   let stopBrowsing: Unsubscribe | undefined;
   let searchTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,6 +38,7 @@ export function createNearbyStore(
     drop: deviceId => keepDevices(device => device.deviceId !== deviceId),
   }));
 
+  const promptClosed = new Promise<void>(foreground.onUncovered);
   const isVisible = () => isOnWifi && foreground.isActive();
 
   function keepDevices(shouldKeep: (device: NearbyDevice) => boolean): void {
@@ -77,7 +79,15 @@ export function createNearbyStore(
   }
 
   async function checkAccess() {
-    store.setState({isDenied: !(await discovery.isAllowed())});
+    latestAccessCheck += 1;
+    const thisCheck = latestAccessCheck;
+    const isAllowed = await discovery.isAllowed();
+    if (foreground.isCovered()) {
+      // The check gives up while the prompt is open. Closing it starts another.
+      await promptClosed;
+    } else if (thisCheck === latestAccessCheck) {
+      store.setState({isDenied: !isAllowed});
+    }
   }
 
   function browse() {
@@ -112,6 +122,7 @@ export function createNearbyStore(
     restart();
   });
   foreground.subscribe(restart);
+  foreground.onUncovered(restart);
   code.subscribe(announce);
   profile.subscribe(announce);
 

@@ -10,6 +10,8 @@ import {onSwitch, switches} from '../switches';
 export const foreground: Foreground = {
   isActive: () => switches.getState().foreground,
   subscribe: listener => onSwitch('foreground', listener),
+  isCovered: () => false,
+  onUncovered: () => () => {},
 };
 
 export const network: Network = {

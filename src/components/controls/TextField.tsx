@@ -1,5 +1,10 @@
 import React, {useState} from 'react';
-import {TextInput, type TextInputProps, View} from 'react-native';
+import {
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   radii,
   sizes,
@@ -18,6 +23,11 @@ interface TextFieldProps
   limit: number;
 }
 
+const UncontrolledInput: React.FC<TextInputProps> = props => {
+  const [firstText] = useState(props.defaultValue);
+  return <TextInput {...props} defaultValue={firstText} />;
+};
+
 /**
  * A field with a counter. It never rewrites or cuts what is typed, because
  * either breaks Zhuyin composition; the caller validates instead.
@@ -30,16 +40,18 @@ export const TextField: React.FC<TextFieldProps> = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
-  const [initialText] = useState(text);
+  const {fontScale} = useWindowDimensions();
   const length = countCodePoints(text);
   const isOver = length > limit;
 
   return (
     <View style={[styles.field, input.multiline && styles.tall]}>
-      <TextInput
+      <UncontrolledInput
+        // A new colour or size makes the native field go back to its first text.
+        key={`${colors.text} ${fontScale}`}
         {...input}
         aria-label={label}
-        defaultValue={initialText}
+        defaultValue={text}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.brand}
         style={[

@@ -21,7 +21,9 @@ export const Page: React.FC<PageProps> = ({
   // The second half of a double tap must not land on this page's buttons.
   const {restStyle} = useTapRest({atFirst: true});
   const actionGroup = actions && (
-    <View style={[styles.actions, isSideways && styles.actionRow, restStyle]}>
+    <View
+      collapsable={false}
+      style={[styles.actions, isSideways && styles.actionRow, restStyle]}>
       {actions}
     </View>
   );

@@ -1,6 +1,12 @@
-import React from 'react';
+import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {radii, sizes, spacing, themedStyles} from '../../theme';
@@ -16,6 +22,7 @@ interface SheetProps {
   onClose?(): void;
   /** Stays in view while the rest scrolls. */
   actions?: React.ReactNode;
+  hasTextField?: boolean;
   children: React.ReactNode;
 }
 
@@ -23,6 +30,7 @@ export const Sheet: React.FC<SheetProps> = ({
   title,
   onClose,
   actions,
+  hasTextField = false,
   children,
 }) => {
   const {t} = useTranslation();
@@ -34,6 +42,22 @@ export const Sheet: React.FC<SheetProps> = ({
   const {restStyle} = useTapRest({atFirst: true});
   useAnnouncement(title);
 
+  useEffect(() => {
+    if (!hasTextField) {
+      Keyboard.dismiss();
+    }
+  }, [hasTextField]);
+
+  // The second half of the double tap that opened the sheet must not close it.
+  const backdrop = (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      onPress={restStyle ? undefined : onClose}
+      style={styles.backdrop}
+    />
+  );
+
   return (
     <Modal
       isVisible
@@ -44,8 +68,8 @@ export const Sheet: React.FC<SheetProps> = ({
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
       useNativeDriver
       backdropOpacity={0.6}
-      // The second half of the double tap that opened it must not close it.
-      onBackdropPress={restStyle ? ignore : onClose}
+      customBackdrop={backdrop}
+      accessibilityViewIsModal
       onBackButtonPress={onClose ?? ignore}
       style={[
         styles.modal,
@@ -54,7 +78,8 @@ export const Sheet: React.FC<SheetProps> = ({
       ]}>
       <View
         role="dialog"
-        aria-modal
+        // Flattening it later would move its children, and a field would lose focus.
+        collapsable={false}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[
@@ -90,6 +115,7 @@ export const Sheet: React.FC<SheetProps> = ({
 };
 
 const useStyles = themedStyles(colors => ({
+  backdrop: {flex: 1, backgroundColor: 'black'},
   modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
   centered: {justifyContent: 'center'},
   sheet: {

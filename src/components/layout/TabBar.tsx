@@ -1,6 +1,6 @@
 import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {
   BAR_FONT_SCALE_LIMIT,
   radii,
@@ -18,6 +18,9 @@ const TABS = [
   {name: 'History', TabIcon: HistoryIcon},
   {name: 'Settings', TabIcon: SettingsIcon},
 ] as const;
+
+// VoiceOver has no trait for a tab, and would not call it a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TabSelection {
   activeTab: TabName;
@@ -43,7 +46,7 @@ export const TabBar: React.FC<TabSelection & {place: 'header' | 'bottom'}> = ({
         return (
           <Tappable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             label={t(`tabs.${name}`)}
             onPress={() => onSelect(name)}

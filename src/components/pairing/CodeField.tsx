@@ -33,6 +33,7 @@ export const CodeField: React.FC = () => {
   useEffect(() => {
     if (peerId) {
       setText('');
+      Keyboard.dismiss();
     }
   }, [peerId]);
 

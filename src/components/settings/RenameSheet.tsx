@@ -23,6 +23,7 @@ export const RenameSheet: React.FC<{onClose(): void}> = ({onClose}) => {
   return (
     <Sheet
       title={t('settings.name')}
+      hasTextField
       // Once something is typed, only the two buttons close the sheet.
       onClose={name === savedName ? onClose : undefined}
       actions={

@@ -1,6 +1,5 @@
-import React, {useEffect} from 'react';
+import React from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {useTransferStore} from '../../stores';
 import type {TransferRecord} from '../../transfer';
 import {ButtonPair, Card} from '../controls';
@@ -14,8 +13,6 @@ export const IncomingOfferSheet: React.FC<{offer: TransferRecord}> = ({
   const {t} = useTranslation();
   const accept = useTransferStore(state => state.accept);
   const decline = useTransferStore(state => state.decline);
-
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Sheet
