@@ -7,6 +7,7 @@ import {
   onBothSides,
   outcomesOf,
   pairedDevices,
+  restart,
   SECOND,
   settle,
   transferUpTo,
@@ -63,7 +64,7 @@ test('an invite whose code now belongs to another device is not found', async ()
 test('a link that was cut short is called incomplete', async () => {
   const {host, guest} = await twoDevices();
   await openLink(guest, host.invite.slice(0, 30));
-  expect(guest.session.problem).toBe('invalidInvite');
+  expect(guest.notices.shown).toEqual({notice: 'invalidInvite'});
 });
 
 describe('a link opened while paired', () => {
@@ -152,4 +153,20 @@ describe('a link tapped while the host is still in the chat app', () => {
     await settle();
     expect(guest.sessionState).toBe('paired');
   });
+});
+
+test('a link pairs although the app has not yet noticed that an outage is over', async () => {
+  const {host, guest} = await twoDevices();
+  guest.services.backend.setReachable(false);
+  await elapse(20 * SECOND);
+  guest.services.backend.setReachable(true);
+  await openLink(guest, host.invite);
+  expect(guest.sessionState).toBe('paired');
+});
+
+test("a restarted peer's link pairs while the old link still looks open", async () => {
+  const {host, guest} = await pairedDevices();
+  await restart(host);
+  await openLink(guest, host.invite);
+  expect(host.sessionState).toBe('paired');
 });

@@ -69,6 +69,16 @@ describe('entering a code', () => {
     expect([host.sessionState, guest.sessionState]).toEqual(['idle', 'idle']);
   });
 
+  test('says unreachable when the rules refuse the listener', async () => {
+    const {host, guest} = await twoDevices();
+    const openSignals = jest.spyOn(guest.services.backend, 'openSignals');
+    await host.kill();
+    await pair(guest, host);
+    openSignals.mock.lastCall[1].onRefused();
+    await settle();
+    expect(guest.session.problem).toBe('unreachable');
+  });
+
   test('asks for an update when the host speaks another version', async () => {
     const {world, host, guest} = await twoDevices();
     host.services.backend.setReachable(false);
@@ -128,35 +138,59 @@ describe('when Firestore works but the link is blocked', () => {
 });
 
 describe('two devices that tap each other', () => {
-  test.each([0, 20, 50, 80, 110, 140, 170])(
-    '%i ms apart end up paired over one link',
-    async gapMs => {
-      for (const order of [1, -1]) {
-        const {world, host, guest} = await twoDevices();
-        const [first, second] = [host, guest].sort((a, b) =>
-          a.id < b.id ? order : -order,
-        );
-        first.session.pairWithNearby(first.nearby.devices[0]);
-        await elapse(gapMs);
-        second.session.pairWithNearby(second.nearby.devices[0]);
-        await settle();
+  async function inOrderOfId() {
+    const {world, host, guest} = await twoDevices();
+    const [lower, higher] = host.id < guest.id ? [host, guest] : [guest, host];
+    return {world, lower, higher};
+  }
 
-        const settled = {
-          isLinkOpen: true,
-          isRequesting: false,
-          problem: null,
-          checkNumber: first.session.checkNumber,
-        };
-        expect([first.session, second.session]).toMatchObject([
-          settled,
-          settled,
-        ]);
-        expect(
-          [first, second].map(device => world.wifi.lanesOf(device).length),
-        ).toEqual([4, 4]);
-      }
-    },
-  );
+  async function tapEachOther(first, second, gapMs) {
+    first.session.pairWithNearby(first.nearby.devices[0]);
+    await elapse(gapMs);
+    second.session.pairWithNearby(second.nearby.devices[0]);
+    await settle();
+  }
+
+  describe.each([
+    ['lower', 'higher'],
+    ['higher', 'lower'],
+  ])('with the %s id first', (first, second) => {
+    test.each([0, 20, 50, 80, 110, 140, 170, 200])(
+      'by %i ms, end up paired over one link',
+      async gapMs => {
+        const devices = await inOrderOfId();
+        const {world, lower, higher} = devices;
+        await tapEachOther(devices[first], devices[second], gapMs);
+        for (const device of [lower, higher]) {
+          expect(device.session).toMatchObject({
+            isLinkOpen: true,
+            isRequesting: false,
+            problem: null,
+            checkNumber: lower.session.checkNumber,
+          });
+          expect(world.wifi.lanesOf(device)).toHaveLength(4);
+        }
+      },
+    );
+  });
+
+  test("keep the lower id's request", async () => {
+    const {lower, higher} = await inOrderOfId();
+    await tapEachOther(higher, lower, 0);
+    expect(lower.session.peer.discoveredVia).toBe('nearby');
+  });
+
+  test("pair although the lower id's request reached an app that was closed", async () => {
+    const {lower, higher} = await inOrderOfId();
+    await higher.kill();
+    await pair(lower, higher);
+    await restart(higher);
+    await pair(higher, lower);
+    expect([lower.sessionState, higher.sessionState]).toEqual([
+      'paired',
+      'paired',
+    ]);
+  });
 });
 
 describe('a third device', () => {
@@ -182,6 +216,15 @@ describe('a third device', () => {
     await guest.kill();
     await pair(third, host);
     expect(host.peerName).toBe('Third');
+  });
+
+  test("that pairs ends the device's own waiting request, with no error", async () => {
+    const {world, host, guest} = await twoDevices();
+    await host.kill();
+    await pair(guest, host);
+    await pair(await world.addDevice({name: 'Third'}), guest);
+    await elapse(20 * SECOND);
+    expect([guest.peerName, guest.session.problem]).toEqual(['Third', null]);
   });
 
   test('may pair once the link to the old peer is down', async () => {
@@ -263,6 +306,13 @@ describe('a session', () => {
       expect(devices[role].sessionState).toBe('paired');
     },
   );
+
+  test("shows the peer's new name", async () => {
+    const {host, guest} = await pairedDevices();
+    host.profile.rename('客廳的 iPad');
+    await settle();
+    expect(guest.peerName).toBe('客廳的 iPad');
+  });
 
   test('ends after twelve hours', async () => {
     const {guest} = await pairedDevices();

@@ -54,6 +54,15 @@ test('closes an offer that its sender cancels, and says so', async () => {
   expect(screen.getByText('對方的傳送要求已結束')).toBeOnTheScreen();
 });
 
+test('an accepted transfer is not left under an open sheet', async () => {
+  const devices = await pairedDevices();
+  await show(devices.recipient);
+  await tap('分享我的配對碼');
+  await happen(() => offerFile(devices, aFile()));
+  await tap('接受');
+  expect(screen.getByText('已完成')).toBeOnTheScreen();
+});
+
 test('announces the result', async () => {
   await receive();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(

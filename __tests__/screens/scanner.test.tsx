@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {twoDevices} from '../support';
+import {aFile, pair, twoDevices} from '../support';
 import {happen, show, tap} from '../support/screen';
 
 async function openScanner({isAllowed = true} = {}) {
@@ -40,6 +40,14 @@ test('stays open with a hint for a QR code that is not an invite', async () => {
   await see('https://example.com/menu');
   expect(screen.getByText('這不是順手傳的 QR 碼')).toBeOnTheScreen();
   expect(isCameraOn(camera)).toBe(true);
+});
+
+test('turns the camera off under a transfer', async () => {
+  const {host, guest, camera} = await openScanner();
+  await happen(() => pair(host, guest));
+  await happen(() => host.offer(aFile()));
+  await tap('接受');
+  expect(isCameraOn(camera)).toBe(false);
 });
 
 describe('when the permission is denied', () => {

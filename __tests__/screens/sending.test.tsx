@@ -4,6 +4,7 @@ import {MIB} from '../../src/utils';
 import {
   aFile,
   intercept,
+  pair,
   pairedDevices,
   SECOND,
   sleep,
@@ -48,6 +49,14 @@ test.each(['取消', '返回'])(
     expect(sender.files.paths).toEqual([]);
   },
 );
+
+test('a pick outlives its peer, and comes back after the next pairing', async () => {
+  const {sender, recipient} = await reachSendConfirm();
+  await happen(recipient.session.disconnect);
+  await tap('返回');
+  await happen(() => pair(sender, recipient));
+  expect(screen.getByText('報價單.pdf')).toBeOnTheScreen();
+});
 
 test('one tap on Retry offers a declined file again', async () => {
   const {recipient} = await reachSendConfirm();

@@ -200,3 +200,13 @@ test.each([
     );
   },
 );
+
+test('an expired link opened on another tab shows its error', async () => {
+  const {host, guest} = await showGuest();
+  await tap('設定');
+  await happen(
+    () => guest.events.emit('link', host.invite.replace('AB23', 'ZZZZ')),
+    0,
+  );
+  expect(screen.getByText('找不到配對碼')).toBeOnTheScreen();
+});

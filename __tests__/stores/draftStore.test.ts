@@ -83,6 +83,16 @@ describe('picking', () => {
     expect(sender.services.picker.pickFile).toHaveBeenCalledTimes(1);
   });
 
+  test('sends nothing while a slow pick is about to replace the draft', async () => {
+    const {sender, recipient} = await pairedDevices();
+    await sender.pick(aFile('a.pdf'));
+    sender.services.picker.pickFile.mockReturnValue(new Promise(() => {}));
+    sender.draft.pickFile();
+    sender.draft.send();
+    await settle();
+    expect(recipient.transfer.incomingOffer).toBeNull();
+  });
+
   test('supplies a name and a type that the picker does not know', async () => {
     const {sender} = await pairedDevices();
     await sender.pick({...aFile(), name: null, mimeType: null});
@@ -196,6 +206,18 @@ describe('text', () => {
     await settle();
     sender.draft.discard();
     expect(sender.draft.text).toBe('hello');
+  });
+
+  test('that was added after Send confirm opened is kept', async () => {
+    const devices = await pairedDevices();
+    const {sender} = devices;
+    sender.draft.setText('hello');
+    sender.draft.pickText();
+    await settle();
+    sender.draft.setText('hello again');
+    sender.draft.send();
+    await acceptNextOffer(devices);
+    expect(sender.draft.text).toBe('hello again');
   });
 
   test('is cleared once it has arrived', async () => {

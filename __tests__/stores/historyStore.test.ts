@@ -2,6 +2,7 @@ import {MIB} from '../../src/utils';
 import {
   aFile,
   offerFile,
+  pair,
   pairedDevices,
   restart,
   transferFile,
@@ -174,4 +175,20 @@ describe('save or share', () => {
     await recipient.receivedFile.saveOrShare(record);
     expect(recipient.notices.shown).toEqual({notice: 'fileMissing'});
   });
+});
+
+test('an old row spares a newer file that arrived while history was unreadable', async () => {
+  const devices = await receivedOneFile();
+  const {sender, recipient, record: oldRecord} = devices;
+  await recipient.kill();
+  await recipient.files.delete('/received/a.pdf');
+  jest
+    .spyOn(recipient.storage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('database is locked'));
+  await recipient.launch();
+  await pair(recipient, sender);
+  await transferFile(devices, aFile('a.pdf'));
+  await recipient.history.load();
+  await recipient.history.deleteRecordAndFile(oldRecord.id);
+  expect(recipient.files.paths).toEqual(['/received/a.pdf']);
 });

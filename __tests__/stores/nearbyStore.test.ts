@@ -83,3 +83,13 @@ test('does not take a slow answer to the permission prompt for a denial', async 
   await settle();
   expect(device.nearby).toMatchObject({isDenied: false, isSearching: true});
 });
+
+test('keeps a device that came back while its old row was being tried', async () => {
+  const {host, guest} = await twoDevices();
+  await host.kill();
+  guest.session.pairWithNearby(guest.nearby.devices[0]);
+  await settle();
+  await host.launch();
+  await elapse(16 * SECOND);
+  expect(namesNear(guest)).toEqual(['Host']);
+});

@@ -78,6 +78,7 @@ class FakeConnection {
   }
 
   async setRemoteDescription({sdp}) {
+    this.peerSdp = sdp;
     this.peer = this.wifi.connections[/sha-256 (\d+)/.exec(sdp)[1]];
   }
 

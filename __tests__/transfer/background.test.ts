@@ -68,3 +68,11 @@ describe.each(['sender', 'recipient'])(
     });
   },
 );
+
+test('an offer that arrives in the background has 30 s, too', async () => {
+  const devices = await pairedDevices();
+  devices.recipient.setActive(false);
+  await offerFile(devices, aFile());
+  await elapse(31 * SECOND);
+  expect(outcomesOf(devices)).toEqual(onBothSides('failed: leftForeground'));
+});

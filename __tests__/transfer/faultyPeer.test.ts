@@ -12,18 +12,23 @@ import {
   transferUpTo,
 } from '../support';
 
-/** An offer with no app behind it, so that the test decides what follows. */
-async function forgeOffer({world, sender}, sizeBytes) {
-  const transferId = randomUUID();
-  const payload = {
+const offerOf = sizeBytes => ({
+  type: 'offer',
+  transferId: randomUUID(),
+  payload: {
     fileName: 'a.bin',
     mimeType: 'text/plain',
     sizeBytes,
     sha256: 'a'.repeat(64),
-  };
-  world.forgeSignal(sender, {type: 'offer', transferId, payload});
+  },
+});
+
+/** An offer with no app behind it, so that the test decides what follows. */
+async function forgeOffer({world, sender}, sizeBytes) {
+  const offer = offerOf(sizeBytes);
+  world.forgeSignal(sender, offer);
   await settle();
-  return transferId;
+  return offer.transferId;
 }
 
 async function sendRaw({world, sender}, data) {
@@ -152,4 +157,27 @@ test("a peer's public candidate is never used", async () => {
   expect(world.wifi.lanesOf(recipient)[0].peerCandidates).toEqual([
     expect.stringContaining('192.168.1.7'),
   ]);
+});
+
+test("a public candidate inside a peer's description is never used", async () => {
+  const {world, sender, recipient} = await pairedDevices();
+  const [hello] = world.server.signals;
+  const [sdp] = hello.payload.descriptions;
+  const descriptions = [
+    `${sdp}a=candidate:1 1 udp 2122 198.51.100.7 50000 typ host\r\n`,
+  ];
+  world.forgeSignal(sender, {
+    ...hello,
+    payload: {...hello.payload, attempt: 9, descriptions},
+  });
+  await settle();
+  expect(world.wifi.lanesOf(recipient).map(lane => lane.peerSdp)).toEqual([
+    sdp,
+  ]);
+});
+
+test('an offer over the link, where no rule applies, is ignored', async () => {
+  const devices = await pairedDevices();
+  await sendRaw(devices, JSON.stringify(offerOf(10)));
+  expect(devices.recipient.history.records).toEqual([]);
 });

@@ -3,12 +3,14 @@ import {
   aFile,
   elapse,
   finishTransfer,
+  intercept,
   offerFile,
   onBothSides,
   outcomesOf,
   pairedDevices,
   SECOND,
   settle,
+  sleep,
   slowDownReads,
   startTransfer,
   transferUpTo,
@@ -104,5 +106,28 @@ test('starts once the link is back, if it was accepted while the link was down',
   await elapse(10 * SECOND);
   devices.world.wifi.restore();
   await finishTransfer(devices);
+  expect(outcomesOf(devices)).toEqual(onBothSides('completed'));
+});
+
+test('a verdict that was lost both ways is repeated on the rebuilt link', async () => {
+  const devices = await pairedDevices();
+  const {server, wifi} = devices.world;
+  slowDownReads(devices.recipient.files, 2 * SECOND);
+  await startTransfer(devices, aFile());
+  await settle();
+  wifi.cut();
+  jest.spyOn(server, 'addSignal').mockImplementationOnce(() => {});
+  await elapse(20 * SECOND);
+  wifi.restore();
+  await finishTransfer(devices);
+  expect(outcomesOf(devices)).toEqual(onBothSides('completed'));
+});
+
+test('the sender learns on the rebuilt link what was written during the cut', async () => {
+  const devices = await pairedDevices();
+  intercept(devices.recipient.files, 'put', () => sleep(SECOND));
+  await transferUpTo(devices, file, 0.1);
+  await elapse(SECOND / 2);
+  await cutFor(devices, 20);
   expect(outcomesOf(devices)).toEqual(onBothSides('completed'));
 });

@@ -133,5 +133,6 @@ test('any schedule of actions and faults ends soundly and leaves nothing behind'
     'leftForeground',
     'noResponse',
     'stalled',
+    'unreachable',
   ]);
 });

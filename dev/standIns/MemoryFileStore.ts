@@ -20,7 +20,15 @@ export class MemoryFileStore implements FileStore {
 
   /** Adds a read-only file whose bytes live elsewhere. */
   mount(path: string, file: OpenFile): void {
-    this.mounted.set(path, file);
+    this.mounted.set(path, {
+      size: file.size,
+      read: async (offset, length) => {
+        if (!this.mounted.has(path)) {
+          throw new Error(`No such file: ${path}`);
+        }
+        return file.read(offset, length);
+      },
+    });
   }
 
   piecesOf(path: string): Pieces {

@@ -27,7 +27,8 @@ export const labels = {
     pair: '配對',
     requesting: '正在連線到對方的裝置…',
     encrypted: '已加密，透過 Wi-Fi 直接連線',
-    waitingForPeer: '對方回到 App 後會自動重新連線',
+    waitingForPeer:
+      '對方回來後會自動連線；如果對方重新啟動了 App，請再配對一次',
     checkNumber: '核對碼 {{checkNumber}}',
     checkNumberHint: '兩台裝置顯示的數字應該相同',
     disconnect: '中斷連線',
@@ -48,7 +49,7 @@ export const labels = {
   },
   scanner: {
     title: '掃描 QR 碼',
-    aim: '對準另一台裝置的配對碼',
+    aim: '對準另一台裝置的 QR 碼',
     notAnInvite: '這不是順手傳的 QR 碼',
     typeInstead: '改為手動輸入',
   },

@@ -35,10 +35,6 @@ export const problems = {
     title: '找不到配對碼',
     hint: '配對碼可能已經更新，請向對方確認。',
   },
-  invalidInvite: {
-    title: '這個邀請連結不完整',
-    hint: '請改為輸入訊息中的配對碼。',
-  },
   inviteOutdated: {
     title: '你分享的配對碼已經更新',
     hint: '先前的邀請已失效，請重新分享給對方。',
@@ -55,7 +51,7 @@ export const problems = {
   },
   updateNeeded: {title: '兩台裝置的版本不同', hint: '請在兩台裝置上更新 App。'},
   peerLeft: {title: '對方已結束配對', hint: '要繼續傳送，請重新配對。'},
-  notPaired: {title: '配對已結束', hint: '要繼續傳送，請重新配對。'},
+  notPaired: {title: '配對已結束', hint: '請返回重新配對，這個檔案會保留。'},
   sessionExpired: {
     title: '配對已超過 12 小時',
     hint: '要繼續傳送，請重新配對。',
@@ -104,12 +100,15 @@ export const problems = {
     hint: '請確認對方開著順手傳，再重新傳送。',
   },
   unanswered: {title: '未在 60 秒內回應', hint: '請對方重新傳送。'},
-  noSpace: {title: '儲存空間不足', hint: '請先清出空間，再重新傳送。'},
+  noSpace: {
+    title: '儲存空間不足',
+    hint: '請確認兩台裝置都有足夠的空間，再重新傳送。',
+  },
   protocolError: {
     title: '收到無法處理的資料',
     hint: '請在兩台裝置上更新 App，再重新傳送。',
   },
-  readFailed: {title: '無法讀取檔案', hint: '請重新選擇檔案後再傳送。'},
+  readFailed: {title: '無法讀取檔案', hint: '請在傳送的裝置重新選擇檔案。'},
   stalled: {title: '連線逾時', hint: '請靠近 Wi-Fi 基地台，再重新傳送。'},
 
   // Typed text
@@ -136,6 +135,7 @@ export const notices = {
   copied: '已複製到剪貼簿',
   deleteFailed: '無法刪除，請稍後再試',
   fileMissing: '找不到檔案，它可能已被移動或刪除',
+  invalidInvite: '這個邀請連結不完整，請改為輸入配對碼',
   keepOpen: '傳輸完成前，請保持 App 開啟',
   offerWithdrawn: '對方的傳送要求已結束',
   openFailed: '無法開啟這個連結',

@@ -46,9 +46,8 @@ export class Pairing {
   ): Promise<SessionProblem | null> {
     const earlierSession = this.session;
     const host = await this.context.backend.resolveCode(code, deviceId);
-    const hostWasQuicker =
-      this.session !== earlierSession && this.isPairedWith(host.deviceId);
-    if (abort.aborted || hostWasQuicker) {
+    const hasPairedMeanwhile = this.session && this.session !== earlierSession;
+    if (abort.aborted || hasPairedMeanwhile) {
       return null;
     }
 
@@ -88,15 +87,21 @@ export class Pairing {
     this.pending.add(session);
     session.events.on('newLink', () => this.adopt(session));
     session.events.on('end', reason => this.forget(session, reason));
-    this.settleCrossedRequests(origin.peerDeviceId);
+    session.events.on('change', () => this.settleCrossedRequests());
+    this.settleCrossedRequests();
     return session;
   }
 
-  /** When two devices ask each other at once, the lower guest id wins. */
-  private settleCrossedRequests(peerId: string): void {
-    const isAsking = this.pendingWith(peerId, 'guest').length > 0;
-    if (isAsking && this.context.getDeviceId() < peerId) {
-      this.pendingWith(peerId, 'host').forEach(session => session.close());
+  /**
+   * When two devices ask each other at once, the lower guest id wins. Its
+   * request must have been answered, or a dead one could beat a real one.
+   */
+  private settleCrossedRequests(): void {
+    const askedId = this.pendingAs('guest')[0]?.peer?.peerDeviceId;
+    if (askedId && this.context.getDeviceId() < askedId) {
+      this.pendingAs('host')
+        .filter(({origin}) => origin.peerDeviceId === askedId)
+        .forEach(crossed => crossed.close());
     }
   }
 
@@ -108,21 +113,18 @@ export class Pairing {
       session.decline('busy');
       return;
     }
-    const peerId = session.origin.peerDeviceId;
-    if (this.isPairedWith(peerId)) {
-      this.replaceSession(session)?.close();
+    const replaced = this.session;
+    const isSamePeer = this.isPairedWith(session.origin.peerDeviceId);
+    this.session = session;
+    if (isSamePeer) {
+      // The peer replaces it too, and a goodbye would read as leaving.
+      replaced?.close();
     } else {
-      this.replaceSession(session)?.leave();
+      replaced?.leave();
     }
-    this.pendingWith(peerId, 'guest').forEach(crossed => crossed.leave());
+    this.pendingAs('guest').forEach(overtaken => overtaken.leave());
     session.events.on('change', () => this.events.emit('change'));
     this.events.emit('paired', session);
-  }
-
-  private replaceSession(session: Session): Session | null {
-    const replaced = this.session;
-    this.session = session;
-    return replaced;
   }
 
   private forget(session: Session, reason: SessionEnd): void {
@@ -145,11 +147,8 @@ export class Pairing {
     return isBusy && !this.isPairedWith(origin.peerDeviceId);
   }
 
-  private pendingWith(peerId: string, role: Role): Session[] {
-    return [...this.pending].filter(
-      session =>
-        session.origin.peerDeviceId === peerId && session.role === role,
-    );
+  private pendingAs(role: Role): Session[] {
+    return [...this.pending].filter(session => session.role === role);
   }
 }
 

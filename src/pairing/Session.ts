@@ -11,14 +11,18 @@ import type {Lane} from './Lane';
 import type {LinkContext} from './Link';
 import {LinkKeeper, type Role} from './LinkKeeper';
 import {
+  type Envelope,
   type Hello,
-  isAboutTransfer,
+  parseEnvelope,
   parseSessionSignal,
   PROTOCOL_VERSION,
 } from './sessionSignals';
 
 const PAIRING_LIMIT_MS = 15_000;
 const SESSION_LIFETIME_MS = 12 * 60 * 60_000;
+
+/** Each causes writes or records, and on the link no rule would limit them. */
+const SERVER_ONLY_TYPES = ['hello', 'candidate', 'offer'];
 
 export interface Peer extends DeviceCard {
   peerDeviceId: string;
@@ -68,7 +72,7 @@ export class Session {
     SESSION_LIFETIME_MS,
   );
   /** The peer's end of the link can open first, so an offer can come early. */
-  private earlyTransferMessage: unknown = null;
+  private earlyTransferMessage: Envelope | null = null;
   private isPaired = false;
   private hasEnded = false;
 
@@ -81,7 +85,7 @@ export class Session {
     this.link = new LinkKeeper(role, context, {
       onNewLink: () => this.handleNewLink(),
       onHealthChange: () => this.events.emit('change'),
-      onText: text => this.receive(parseJson(text)),
+      onText: text => this.receiveOverLink(text),
       onBinary: (data, lane) => this.events.emit('frame', data, lane),
       sendHello: (attempt, descriptions) =>
         this.sendHello(attempt, descriptions),
@@ -89,7 +93,7 @@ export class Session {
         this.sendThroughServer({type: 'candidate', transferId: null, payload}),
     });
     this.signals = context.backend.openSignals(sessionId, {
-      onSignal: signal => this.receive(signal),
+      onSignal: signal => this.receive(parseEnvelope(signal)),
       onRefused: () => this.close('unreachable'),
     });
   }
@@ -116,6 +120,11 @@ export class Session {
   sendBothWays(signal: SignalMessage): void {
     this.sendOverLink(signal);
     this.sendThroughServer(signal);
+  }
+
+  /** If the link is down, the next `hello` carries the name. */
+  announceName(name: string): void {
+    this.sendOverLink({type: 'rename', transferId: null, payload: {name}});
   }
 
   leave(reason: SessionEnd = 'closed'): void {
@@ -153,17 +162,26 @@ export class Session {
     this.sendThroughServer({type: 'hello', transferId: null, payload});
   }
 
-  private receive(message: unknown): void {
-    if (this.hasEnded) {
+  private receiveOverLink(text: string): void {
+    const message = parseEnvelope(parseJson(text));
+    if (message && !SERVER_ONLY_TYPES.includes(message.type)) {
+      this.receive(message);
+    }
+  }
+
+  private receive(message: Envelope | null): void {
+    if (!message || this.hasEnded) {
       return;
     }
-    if (isAboutTransfer(message)) {
+    if (message.transferId !== null) {
       return this.takeTransferMessage(message);
     }
     const signal = parseSessionSignal(message);
     switch (signal?.type) {
       case 'hello':
         return this.takeHello(signal.payload);
+      case 'rename':
+        return this.takeName(signal.payload.name);
       case 'otherVersion':
         return this.decline('updateNeeded');
       case 'candidate':
@@ -175,7 +193,7 @@ export class Session {
     }
   }
 
-  private takeTransferMessage(message: unknown): void {
+  private takeTransferMessage(message: Envelope): void {
     if (this.isPaired) {
       this.events.emit('transferMessage', message);
     } else {
@@ -189,6 +207,11 @@ export class Session {
     this.events.emit('newLink');
     this.receive(this.earlyTransferMessage);
     this.earlyTransferMessage = null;
+  }
+
+  private takeName(displayName: string): void {
+    this.peer = this.peer && {...this.peer, displayName};
+    this.events.emit('change');
   }
 
   private takeHello(hello: Hello): void {

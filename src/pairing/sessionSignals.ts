@@ -39,6 +39,7 @@ const sessionSignalSchema = z.union([
     'decline',
     z.object({reason: z.enum(['busy', 'updateNeeded']).catch('busy')}),
   ),
+  signal('rename', z.object({name: displayNameSchema})),
   signal('cancel', z.object({})),
 ]);
 
@@ -50,8 +51,14 @@ export function parseSessionSignal(value: unknown): SessionSignal | null {
   return sessionSignalSchema.safeParse(value).data ?? null;
 }
 
-const transferEnvelopeSchema = z.object({transferId: z.string()});
+const envelopeSchema = z.looseObject({
+  type: z.string(),
+  transferId: z.string().nullable(),
+});
 
-export function isAboutTransfer(value: unknown): boolean {
-  return transferEnvelopeSchema.safeParse(value).success;
+/** Enough of a message to route it. */
+export type Envelope = z.infer<typeof envelopeSchema>;
+
+export function parseEnvelope(value: unknown): Envelope | null {
+  return envelopeSchema.safeParse(value).data ?? null;
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Headline} from '../components/controls';
@@ -9,6 +10,7 @@ import {useCameraStore, useServices} from '../stores';
 export const ScannerScreen: React.FC = () => {
   const {t} = useTranslation();
   const {links} = useServices();
+  const isFocused = useIsFocused();
   const {goBack} = useStackNavigation();
   const {access, requestAccess, reportFailure} = useCameraStore(state => state);
   const problem = access === 'denied' ? 'cameraDenied' : 'cameraUnavailable';
@@ -36,7 +38,7 @@ export const ScannerScreen: React.FC = () => {
 
   return (
     <StackFrame title={t('scanner.title')}>
-      {access === 'granted' && (
+      {access === 'granted' && isFocused && (
         <Viewfinder onClose={goBack} onError={reportFailure} />
       )}
       {(access === 'denied' || access === 'unavailable') && (

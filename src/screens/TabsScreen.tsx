@@ -1,6 +1,11 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import React from 'react';
-import {TabFrame, type TabRoutes} from '../components/layout';
+import React, {useEffect} from 'react';
+import {
+  TabFrame,
+  type TabRoutes,
+  useStackNavigation,
+} from '../components/layout';
+import {useSessionStore} from '../stores';
 import {HistoryScreen} from './HistoryScreen';
 import {SettingsScreen} from './SettingsScreen';
 import {ShareScreen} from './ShareScreen';
@@ -21,7 +26,16 @@ const drawFrame: React.ComponentProps<typeof Tabs.Navigator>['layout'] = ({
 );
 
 export const TabsScreen: React.FC = () => {
+  const navigation = useStackNavigation();
+  const isRequesting = useSessionStore(state => state.isRequesting);
   useRevealTransfer();
+
+  // A link can start a request on any screen, and Share shows how it goes.
+  useEffect(() => {
+    if (isRequesting) {
+      navigation.navigate('Tabs', {screen: 'Share'}, {pop: true});
+    }
+  }, [isRequesting, navigation]);
 
   return (
     <Tabs.Navigator

@@ -2,7 +2,7 @@ import React, {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StackFrame, useIsWide, useStackNavigation} from '../components/layout';
 import {TransferPanel, useTransferStage} from '../components/transfer';
-import {useDraftStore, useTransferStore} from '../stores';
+import {useDraftStore, useSessionStore, useTransferStore} from '../stores';
 
 export const TransferScreen: React.FC = () => {
   const {t} = useTranslation();
@@ -12,6 +12,7 @@ export const TransferScreen: React.FC = () => {
   const direction = useTransferStore(
     state => state.current?.record.direction ?? 'send',
   );
+  const hasPeer = useSessionStore(state => state.peer !== null);
   const discard = useDraftStore(state => state.discard);
   const closeResult = useDraftStore(state => state.closeResult);
 
@@ -20,14 +21,14 @@ export const TransferScreen: React.FC = () => {
     if (stage === 'idle' || isWide) {
       return navigation.isFocused() ? navigation.goBack() : undefined;
     }
-    // Going back leaves a running transfer running, and closes anything else.
-    if (stage !== 'running') {
-      return navigation.addListener(
-        'beforeRemove',
-        stage === 'result' ? closeResult : discard,
-      );
+    if (stage === 'result') {
+      return navigation.addListener('beforeRemove', closeResult);
     }
-  }, [stage, isWide, navigation, closeResult, discard]);
+    // Going back keeps a running transfer, and a pick that waits for a new peer.
+    if (stage !== 'running' && hasPeer) {
+      return navigation.addListener('beforeRemove', discard);
+    }
+  }, [stage, isWide, hasPeer, navigation, closeResult, discard]);
 
   const titles = {
     idle: '',

@@ -1,19 +1,21 @@
 import {useEffect, useRef} from 'react';
 import {useIsWide, useStackNavigation} from '../components/layout';
 import {type TransferStage, useTransferStage} from '../components/transfer';
+import {useSessionStore} from '../stores';
 
 /** Brings each new stage of a transfer into view, wherever the user is. */
 export function useRevealTransfer(): void {
   const navigation = useStackNavigation();
   const stage = useTransferStage();
   const isWide = useIsWide();
+  const hasPeer = useSessionStore(state => state.peer !== null);
   const revealedStage = useRef<TransferStage>('idle');
 
   useEffect(() => {
-    const isOnlyResized = stage === revealedStage.current;
+    const isSameStage = stage === revealedStage.current;
     revealedStage.current = stage;
-    // A resize must not pull the user out of a screen such as Text compose.
-    if (stage === 'idle' || (isOnlyResized && !navigation.isFocused())) {
+    // A resize or a new peer shows it again, but not over a screen in use.
+    if (stage === 'idle' || (isSameStage && !navigation.isFocused())) {
       return;
     }
     if (isWide) {
@@ -21,5 +23,5 @@ export function useRevealTransfer(): void {
     } else {
       navigation.navigate('Transfer');
     }
-  }, [stage, isWide, navigation]);
+  }, [stage, isWide, hasPeer, navigation]);
 }

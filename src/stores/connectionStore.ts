@@ -8,7 +8,7 @@ const LONGEST_RETRY_MS = 8_000;
 interface ConnectionState {
   status: 'connecting' | 'online' | 'noWifi' | 'serviceDown';
   subnet: Subnet | null;
-  /** Waits for the outcome if the app is still connecting. */
+  /** Waits for the outcome of connecting, and tries afresh after an outage. */
   isOnline(): Promise<boolean>;
 }
 
@@ -34,6 +34,7 @@ export function createConnectionStore(
   }));
 
   function isOnline(): Promise<boolean> {
+    retryNow();
     return new Promise(resolve => {
       const unsubscribe = store.subscribe(settle);
       function settle({status}: ConnectionState) {
@@ -70,6 +71,13 @@ export function createConnectionStore(
     }
   }
 
+  function retryNow() {
+    if (store.getState().status === 'serviceDown') {
+      store.setState({status: 'connecting'});
+      connect();
+    }
+  }
+
   function retryLater() {
     dropAttempts();
     store.setState({status: 'serviceDown'});
@@ -91,8 +99,8 @@ export function createConnectionStore(
     }
   });
   foreground.subscribe(isActive => {
-    if (isActive && store.getState().status === 'serviceDown') {
-      connect();
+    if (isActive) {
+      retryNow();
     }
   });
 

@@ -57,6 +57,7 @@ export async function createStores(services: Services) {
   });
   profile.subscribe((state, previous) => {
     if (state.profile.displayName !== previous.profile.displayName) {
+      pairing.session?.announceName(state.profile.displayName);
       // Going online saves the card too.
       backend.saveCard(state.getCard()).catch(ignore);
     }
@@ -79,7 +80,7 @@ export async function createStores(services: Services) {
       nearby,
       notices,
     }),
-    sheet: createSheetStore(pairing),
+    sheet: createSheetStore(pairing, transfers),
     transfer,
   };
 }

@@ -17,7 +17,7 @@ export type TextProblem = 'textEmpty' | 'textTooLong';
 
 /** The chosen file. It outlives a failed send, so a retry needs no new pick. */
 export interface Draft extends OutgoingFile {
-  source: DraftSource['kind'];
+  source: DraftSource;
   sha256: string | null;
   /** The device that the user agreed to send it to. */
   confirmedPeerId: string | null;
@@ -75,13 +75,9 @@ export function createDraftStore(
     },
 
     async send() {
-      const {draft, preparedBytes} = get();
-      if (
-        !draft ||
-        !pairing.session ||
-        preparedBytes !== null ||
-        transfers.isBusy
-      ) {
+      const {draft, isPicking, preparedBytes} = get();
+      const isBusy = isPicking || preparedBytes !== null || transfers.isBusy;
+      if (!draft || !pairing.session || isBusy) {
         return;
       }
       preparation = new AbortController();
@@ -100,10 +96,13 @@ export function createDraftStore(
     },
 
     retry() {
-      // With another peer, closing the result brings back Send confirm.
-      if (pairing.isPairedWith(get().draft?.confirmedPeerId ?? null)) {
+      const isSamePeer = pairing.isPairedWith(
+        get().draft?.confirmedPeerId ?? null,
+      );
+      if (isSamePeer && pairing.session?.link.isOpen) {
         get().send();
       } else {
+        // This brings back Send confirm, which shows how the peer stands.
         transfer.getState().closeResult();
       }
     },
@@ -141,7 +140,7 @@ export function createDraftStore(
       store.setState({
         draft: {
           ...file,
-          source: source.kind,
+          source,
           sha256: null,
           confirmedPeerId: null,
         },
@@ -181,10 +180,10 @@ export function createDraftStore(
   }
 
   transfers.events.on('stateChange', ({record}) => {
-    const {draft, discard} = store.getState();
+    const {draft, text, discard} = store.getState();
     if (record.direction === 'send' && record.state === 'completed') {
       discard();
-      if (draft?.source === 'text') {
+      if (draft?.source.kind === 'text' && draft.source.text === text) {
         store.setState({text: ''});
       }
     }

@@ -36,11 +36,14 @@ export function createHistoryStore(
   }));
 
   async function load(): Promise<void> {
+    // There are some only if an earlier load failed.
     const fromThisLaunch = new Set(store.getState().records.map(({id}) => id));
     const records = (await loadRecords(storage)).sort(newestFirst);
     store.setState({records});
     for (const record of records) {
-      if (!hasEnded(record.state) && !fromThisLaunch.has(record.id)) {
+      if (fromThisLaunch.has(record.id)) {
+        await releaseName(record);
+      } else if (!hasEnded(record.state)) {
         const endedAt = new Date().toISOString();
         await save({
           ...record,
@@ -62,14 +65,20 @@ export function createHistoryStore(
   }
 
   /** A name is reused only after its old file has gone, so old rows lose it. */
-  async function releaseName(name: string): Promise<void> {
-    const reused = comparableName(name);
-    for (const record of store.getState().records) {
+  async function releaseName({
+    id,
+    localFileUri,
+  }: TransferRecord): Promise<void> {
+    if (!localFileUri) {
+      return;
+    }
+    const reused = comparableName(localFileUri);
+    for (const other of store.getState().records) {
       if (
-        record.localFileUri &&
-        comparableName(record.localFileUri) === reused
+        other.id !== id &&
+        comparableName(other.localFileUri ?? '') === reused
       ) {
-        await save({...record, localFileUri: null});
+        await save({...other, localFileUri: null});
       }
     }
   }
@@ -91,9 +100,7 @@ export function createHistoryStore(
 
   transfers.events.on('stateChange', ({record}) =>
     enqueue(async () => {
-      if (record.localFileUri) {
-        await releaseName(record.localFileUri);
-      }
+      await releaseName(record);
       await save(record);
     }),
   );

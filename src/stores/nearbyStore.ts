@@ -14,7 +14,8 @@ interface NearbyState {
   isDenied: boolean;
   /** Resolves when the launch's local-network prompt, if any, is out of the way. */
   waitForPrompt(): Promise<void>;
-  drop(deviceId: string): void;
+  /** By code, so that a device that has come back with a new one stays. */
+  drop(deadCode: string): void;
 }
 
 export type NearbyStore = ReturnType<typeof createNearbyStore>;
@@ -35,7 +36,7 @@ export function createNearbyStore(
     isSearching: true,
     isDenied: false,
     waitForPrompt: async () => firstAccessCheck,
-    drop: deviceId => keepDevices(device => device.deviceId !== deviceId),
+    drop: deadCode => keepDevices(device => device.code !== deadCode),
   }));
 
   const promptClosed = new Promise<void>(foreground.onUncovered);

@@ -4,6 +4,7 @@ export type Notice =
   | 'copied'
   | 'deleteFailed'
   | 'fileMissing'
+  | 'invalidInvite'
   | 'keepOpen'
   | 'offerWithdrawn'
   | 'openFailed'

@@ -32,8 +32,8 @@ export async function requestPairing(
 
   const problem = await pairing.request(target, abort).catch(backendProblemOf);
   const isGone = problem === 'codeNotFound' || problem === 'noAnswer';
-  if (isGone && target.discoveredVia === 'nearby' && target.deviceId) {
-    nearby.getState().drop(target.deviceId);
+  if (isGone && target.discoveredVia === 'nearby') {
+    nearby.getState().drop(target.code);
     return 'deviceGone';
   }
   if (problem === 'unreachable' && nearby.getState().isDenied) {

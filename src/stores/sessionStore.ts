@@ -16,7 +16,7 @@ import {
   type RequestProblem,
 } from './requestPairing';
 
-export type PairingProblem = CodeProblem | RequestProblem | 'invalidInvite';
+export type PairingProblem = CodeProblem | RequestProblem;
 
 const WORTH_RETRYING: PairingProblem[] = [
   'busy',
@@ -86,7 +86,7 @@ export function createSessionStore(
       if (invite) {
         pair({...invite, discoveredVia: 'link', lanAddress: null});
       } else {
-        showProblem('invalidInvite');
+        notices.getState().show('invalidInvite');
       }
     },
 
@@ -140,12 +140,14 @@ export function createSessionStore(
   }
 
   function pair(target: PairingTarget): void {
+    const wouldLeavePeer =
+      store.getState().isLinkOpen && !pairing.isPairedWith(target.deviceId);
     if (transfers.isBusy) {
       notices.getState().show('transferRunning');
-    } else if (!store.getState().isLinkOpen) {
-      request(target);
-    } else if (!pairing.isPairedWith(target.deviceId)) {
+    } else if (wouldLeavePeer) {
       store.setState({switchTarget: target});
+    } else {
+      request(target);
     }
   }
 

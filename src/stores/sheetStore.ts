@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {Pairing} from '../pairing';
-import type {TransferRecord} from '../transfer';
+import type {TransferRecord, Transfers} from '../transfer';
 
 export type OpenSheet =
   | {kind: 'myCode'}
@@ -14,7 +14,7 @@ interface SheetState {
   close(): void;
 }
 
-export function createSheetStore(pairing: Pairing) {
+export function createSheetStore(pairing: Pairing, transfers: Transfers) {
   const store = createStore<SheetState>(set => ({
     sheet: null,
     open: sheet => set({sheet}),
@@ -24,6 +24,13 @@ export function createSheetStore(pairing: Pairing) {
   pairing.events.on('paired', () => {
     const {sheet, close} = store.getState();
     if (sheet?.kind === 'myCode') {
+      close();
+    }
+  });
+  // An accepted transfer comes to the front, unless that would lose typed text.
+  transfers.events.on('stateChange', ({record}) => {
+    const {sheet, close} = store.getState();
+    if (record.state === 'accepted' && sheet?.kind !== 'rename') {
       close();
     }
   });

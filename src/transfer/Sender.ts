@@ -3,13 +3,14 @@ import type {OpenFile} from '../services';
 import {ignore} from '../utils';
 import {FramePump} from './FramePump';
 import type {TransferMessage} from './messages';
-import type {FileOffer} from './record';
+import type {FailureReason, FileOffer} from './record';
 import {Transfer, type TransferContext} from './Transfer';
 
 const VERDICT_WAIT_MS = 5_000;
 
 export class Sender extends Transfer {
   private readonly pump: FramePump;
+  private hasOfferLeft = false;
   private verdictTimer?: ReturnType<typeof setTimeout>;
 
   constructor(offer: FileOffer, file: OpenFile, context: TransferContext) {
@@ -28,11 +29,14 @@ export class Sender extends Transfer {
       transferId: this.record.id,
       payload: this.offer,
     });
-    storedOffer.catch(() => {
-      if (this.record.state === 'offered') {
-        this.fail('unreachable');
-      }
-    });
+    storedOffer.then(
+      () => (this.hasOfferLeft = true),
+      () => {
+        if (this.record.state === 'offered') {
+          this.fail('unreachable');
+        }
+      },
+    );
     this.ended.addEventListener('abort', () => {
       this.pump.stop();
       clearTimeout(this.verdictTimer);
@@ -49,6 +53,12 @@ export class Sender extends Transfer {
       this.announce({type: 'cancel', payload: {}});
       this.verdictTimer = setTimeout(() => this.stop(null), VERDICT_WAIT_MS);
     }
+  }
+
+  override fail(reason: FailureReason): void {
+    // The peer is not to blame for an offer that never reached the server.
+    const wasNeverAsked = reason === 'noResponse' && !this.hasOfferLeft;
+    super.fail(wasNeverAsked ? 'unreachable' : reason);
   }
 
   override handleMessage(message: TransferMessage): void {

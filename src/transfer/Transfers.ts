@@ -7,6 +7,8 @@ import type {FileOffer} from './record';
 import {Sender} from './Sender';
 import type {Transfer, TransferContext, TransferStatus} from './Transfer';
 
+const REMEMBERED_IDS = 100;
+
 interface TransfersEvents {
   stateChange(status: TransferStatus): void;
   /** At most ten a second. */
@@ -19,7 +21,7 @@ export class Transfers {
   /** Kept after it ends, so that it can repeat its verdict on a new link. */
   private latest: Transfer | null = null;
   /** An offer can be repeated, or overtaken by its own `cancel`. */
-  private readonly knownIds = new Set<string>();
+  private recentIds: string[] = [];
   private isAway = false;
 
   constructor(private readonly services: Pick<Services, 'files' | 'crypto'>) {}
@@ -69,7 +71,7 @@ export class Transfers {
 
   private start(transfer: Transfer): void {
     this.latest = transfer;
-    this.knownIds.add(transfer.record.id);
+    this.remember(transfer.record.id);
     transfer.start();
     if (this.isAway) {
       transfer.setAway(true);
@@ -86,7 +88,7 @@ export class Transfers {
     } else if (this.isBusy && message.transferId === this.latest?.record.id) {
       this.latest.handleMessage(message);
     } else if (message.type === 'cancel') {
-      this.knownIds.add(message.transferId);
+      this.remember(message.transferId);
     }
   }
 
@@ -95,11 +97,11 @@ export class Transfers {
     transferId: string,
     offer: FileOffer,
   ): void {
-    if (this.knownIds.has(transferId)) {
+    if (this.recentIds.includes(transferId)) {
       return;
     }
     if (this.isBusy) {
-      this.knownIds.add(transferId);
+      this.remember(transferId);
       // Through the server only, so that it cannot overtake this device's own
       // offer: if the two offers crossed, both sides are to hear "busy".
       session.sendThroughServer({
@@ -110,6 +112,10 @@ export class Transfers {
     } else {
       this.start(new Receiver(transferId, offer, this.contextFor(session)));
     }
+  }
+
+  private remember(transferId: string): void {
+    this.recentIds = [...this.recentIds, transferId].slice(-REMEMBERED_IDS);
   }
 
   private contextFor(session: Session): TransferContext {

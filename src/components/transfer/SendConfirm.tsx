@@ -12,6 +12,7 @@ export const SendConfirm: React.FC<{draft: Draft}> = ({draft}) => {
   const {t} = useTranslation();
   const peer = useSessionStore(state => state.peer);
   const isLinkOpen = useSessionStore(state => state.isLinkOpen);
+  const isPicking = useDraftStore(state => state.isPicking);
   const send = useDraftStore(state => state.send);
   const discard = useDraftStore(state => state.discard);
 
@@ -21,7 +22,7 @@ export const SendConfirm: React.FC<{draft: Draft}> = ({draft}) => {
         kind="primary"
         icon={SendIcon}
         label={t('actions.send')}
-        disabled={!isLinkOpen}
+        disabled={!isLinkOpen || isPicking}
         onPress={send}
       />
       <Button label={t('actions.cancel')} onPress={discard} />
