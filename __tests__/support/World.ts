@@ -88,6 +88,12 @@ export async function finishTransfer({sender, recipient}) {
   await settle();
 }
 
+export async function acceptNextOffer(devices) {
+  await until(() => devices.recipient.transfer.incomingOffer);
+  devices.recipient.transfer.accept();
+  await finishTransfer(devices);
+}
+
 export async function transferFile(devices, file) {
   await startTransfer(devices, file);
   await finishTransfer(devices);
