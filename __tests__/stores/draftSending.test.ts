@@ -34,8 +34,8 @@ async function sendUntil(ending) {
 describe('preparing a large pick', () => {
   async function startPreparing() {
     const devices = await pairedDevices();
-    await devices.sender.pick(aFile('a.mp4', 7.5 * MIB));
     slowDownReads(devices.sender.files, 10 * SECOND);
+    await devices.sender.pick(aFile('a.mp4', 7.5 * MIB));
     devices.sender.draft.send();
     await elapse(45 * SECOND);
     return devices;
@@ -43,7 +43,10 @@ describe('preparing a large pick', () => {
 
   test('shows its progress', async () => {
     const {sender} = await startPreparing();
-    expect(sender.draft.preparedBytes).toBe(3 * MIB);
+    expect(sender.draft).toMatchObject({
+      isPreparing: true,
+      hashedBytes: 3 * MIB,
+    });
   });
 
   test('can be cancelled, and then offers nothing', async () => {
@@ -71,6 +74,26 @@ describe('preparing a large pick', () => {
     await elapse(2 * MINUTE);
     expect([third.sessionState, third.history.records]).toEqual(['paired', []]);
   });
+});
+
+test('a file is hashed while Send confirm is open, so its offer goes out at once', async () => {
+  const {sender} = await pairedDevices();
+  slowDownReads(sender.files, 2 * SECOND);
+  await sender.pick(aFile());
+  await elapse(3 * SECOND);
+  sender.draft.send();
+  await settle();
+  expect(sender.outcome).toBe('offered');
+});
+
+test('a pick that cannot be read says so instead of being offered', async () => {
+  const {sender} = await pairedDevices();
+  slowDownReads(sender.files, SECOND / 2);
+  await sender.pick(aFile());
+  await sender.files.delete(sender.draft.draft.path);
+  sender.draft.send();
+  await settle();
+  expect(sender.draft).toMatchObject({draft: null, problem: 'readFailed'});
 });
 
 describe('after a send', () => {

@@ -18,6 +18,8 @@ export function setUpPreview() {
       viewport: {width: 390, height: 844},
       permissions: ['clipboard-read', 'clipboard-write'],
     });
+    // Enough for 100 MiB on a busy computer with two cores.
+    context.setDefaultTimeout(120_000);
   });
   afterEach(() => context.close());
   afterAll(async () => {

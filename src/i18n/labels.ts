@@ -32,7 +32,7 @@ export const labels = {
     checkNumber: '核對碼 {{checkNumber}}',
     checkNumberHint: '兩台裝置顯示的數字應該相同',
     disconnect: '中斷連線',
-    switchTitle: '要改和另一台裝置配對嗎？',
+    switchTitle: '要換一台裝置嗎？',
     switchDetail: '配對成功後，會中斷和 {{name}} 的連線。',
     switchConfirm: '改用新裝置',
   },

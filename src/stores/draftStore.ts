@@ -8,7 +8,7 @@ import {
   type OutgoingFile,
   type Transfers,
 } from '../transfer';
-import {countCodePoints, createUpdateGate} from '../utils';
+import {countCodePoints, createUpdateGate, ignore} from '../utils';
 import {type DraftSource, obtainFile} from './obtainFile';
 import type {TransferStore} from './transferStore';
 
@@ -18,7 +18,8 @@ export type TextProblem = 'textEmpty' | 'textTooLong';
 /** The chosen file. It outlives a failed send, so a retry needs no new pick. */
 export interface Draft extends OutgoingFile {
   source: DraftSource;
-  sha256: string | null;
+  /** Started at the pick, so it is often ready by the time the user sends. */
+  hashing: Promise<string>;
   /** The device that the user agreed to send it to. */
   confirmedPeerId: string | null;
 }
@@ -26,8 +27,9 @@ export interface Draft extends OutgoingFile {
 interface DraftState {
   draft: Draft | null;
   isPicking: boolean;
-  /** Null unless the draft is being hashed. */
-  preparedBytes: number | null;
+  /** The user has sent the draft, and the offer waits for its hash. */
+  isPreparing: boolean;
+  hashedBytes: number;
   problem: DraftProblem | null;
   /** Kept until it has arrived, so that leaving the screen loses nothing. */
   text: string;
@@ -50,12 +52,13 @@ export function createDraftStore(
     transfer,
   }: {pairing: Pairing; transfers: Transfers; transfer: TransferStore},
 ) {
-  let preparation = new AbortController();
+  let draftLifetime = new AbortController();
 
   const store = createStore<DraftState>((set, get) => ({
     draft: null,
     isPicking: false,
-    preparedBytes: null,
+    isPreparing: false,
+    hashedBytes: 0,
     problem: null,
     text: '',
     pickFile: () => pick({kind: 'file'}),
@@ -75,18 +78,17 @@ export function createDraftStore(
     },
 
     async send() {
-      const {draft, isPicking, preparedBytes} = get();
-      const isBusy = isPicking || preparedBytes !== null || transfers.isBusy;
+      const {draft, isPicking, isPreparing} = get();
+      const isBusy = isPicking || isPreparing || transfers.isBusy;
       if (!draft || !pairing.session || isBusy) {
         return;
       }
-      preparation = new AbortController();
-      const {signal} = preparation;
-      set({preparedBytes: 0});
+      const {signal} = draftLifetime;
+      set({isPreparing: true});
       transfer.getState().closeResult();
       try {
         await offer(draft, pairing.session.origin.peerDeviceId, signal);
-        set({preparedBytes: null});
+        set({isPreparing: false});
       } catch {
         if (!signal.aborted) {
           get().discard();
@@ -109,8 +111,8 @@ export function createDraftStore(
 
     discard() {
       const {draft} = get();
-      preparation.abort();
-      set({draft: null, preparedBytes: null});
+      draftLifetime.abort();
+      set({draft: null, isPreparing: false});
       if (draft) {
         discardFile(services.files, draft.path);
       }
@@ -137,13 +139,9 @@ export function createDraftStore(
     if (file) {
       discard();
       transfer.getState().closeResult();
+      const hashing = startHashing(file.path);
       store.setState({
-        draft: {
-          ...file,
-          source,
-          sha256: null,
-          confirmedPeerId: null,
-        },
+        draft: {...file, source, hashing, confirmedPeerId: null},
       });
     }
     store.setState({isPicking: false, problem});
@@ -155,12 +153,12 @@ export function createDraftStore(
     abort: AbortSignal,
   ): Promise<void> {
     const {path, fileName, mimeType, sizeBytes} = draft;
-    const sha256 = draft.sha256 ?? (await hashWithProgress(path, abort));
+    const sha256 = await draft.hashing;
     const file = await services.files.open(path);
     if (abort.aborted) {
       return;
     }
-    store.setState({draft: {...draft, sha256, confirmedPeerId}});
+    store.setState({draft: {...draft, confirmedPeerId}});
     if (pairing.session && pairing.isPairedWith(confirmedPeerId)) {
       transfers.send(
         pairing.session,
@@ -170,13 +168,23 @@ export function createDraftStore(
     }
   }
 
-  function hashWithProgress(path: string, abort: AbortSignal): Promise<string> {
+  function startHashing(path: string): Promise<string> {
     const mayUpdate = createUpdateGate();
-    return hashFile(services, path, abort, preparedBytes => {
-      if (mayUpdate()) {
-        store.setState({preparedBytes});
-      }
-    });
+    draftLifetime = new AbortController();
+    store.setState({hashedBytes: 0});
+    const hashing = hashFile(
+      services,
+      path,
+      draftLifetime.signal,
+      hashedBytes => {
+        if (mayUpdate()) {
+          store.setState({hashedBytes});
+        }
+      },
+    );
+    // `send` reports a failure, if the draft gets that far.
+    hashing.catch(ignore);
+    return hashing;
   }
 
   transfers.events.on('stateChange', ({record}) => {

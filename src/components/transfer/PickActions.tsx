@@ -15,7 +15,7 @@ export const PickActions: React.FC = () => {
   const pickMedia = useDraftStore(state => state.pickMedia);
   const pickFile = useDraftStore(state => state.pickFile);
   const isDrafting = useDraftStore(
-    state => state.isPicking || state.preparedBytes !== null,
+    state => state.isPicking || state.isPreparing,
   );
   const disabled = useTransferStore(selectIsTransferring) || isDrafting;
 

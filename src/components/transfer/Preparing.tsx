@@ -6,18 +6,16 @@ import {Page} from '../layout';
 import {FileHero} from './FileHero';
 import {ProgressFigures} from './ProgressFigures';
 
-export const Preparing: React.FC<{draft: Draft; preparedBytes: number}> = ({
-  draft,
-  preparedBytes,
-}) => {
+export const Preparing: React.FC<{draft: Draft}> = ({draft}) => {
   const {t} = useTranslation();
+  const hashedBytes = useDraftStore(state => state.hashedBytes);
   const discard = useDraftStore(state => state.discard);
   return (
     <Page actions={<Button label={t('actions.cancel')} onPress={discard} />}>
       <FileHero file={draft} detail={t('transfer.preparingDetail')}>
         <ProgressFigures
           label={t('transfer.preparing')}
-          doneBytes={preparedBytes}
+          doneBytes={hashedBytes}
           totalBytes={draft.sizeBytes}
         />
       </FileHero>

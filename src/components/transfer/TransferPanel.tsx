@@ -1,10 +1,10 @@
 import React from 'react';
 import {useDraftStore, useTransferStore} from '../../stores';
-import {hasEnded} from '../../transfer';
 import {Preparing} from './Preparing';
 import {SendConfirm} from './SendConfirm';
 import {TransferProgress} from './TransferProgress';
 import {TransferResult} from './TransferResult';
+import {useTransferStage} from './useTransferStage';
 
 /** A screen of its own on a phone, and beside Share in a wide window. */
 export const TransferPanel: React.FC<{whenIdle?: React.ReactNode}> = ({
@@ -12,16 +12,17 @@ export const TransferPanel: React.FC<{whenIdle?: React.ReactNode}> = ({
 }) => {
   const current = useTransferStore(state => state.current);
   const draft = useDraftStore(state => state.draft);
-  const preparedBytes = useDraftStore(state => state.preparedBytes);
 
-  if (current && hasEnded(current.record.state)) {
-    return <TransferResult record={current.record} />;
+  switch (useTransferStage()) {
+    case 'idle':
+      return whenIdle;
+    case 'confirm':
+      return draft && <SendConfirm draft={draft} />;
+    case 'preparing':
+      return draft && <Preparing draft={draft} />;
+    case 'running':
+      return current && <TransferProgress status={current} />;
+    case 'result':
+      return current && <TransferResult record={current.record} />;
   }
-  if (current) {
-    return <TransferProgress status={current} />;
-  }
-  if (draft && preparedBytes !== null) {
-    return <Preparing draft={draft} preparedBytes={preparedBytes} />;
-  }
-  return draft ? <SendConfirm draft={draft} /> : whenIdle;
 };

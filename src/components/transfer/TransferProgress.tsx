@@ -17,7 +17,7 @@ export const TransferProgress: React.FC<{status: TransferStatus}> = ({
   const isLinkOpen = useSessionStore(state => state.isLinkOpen);
   const isCancelling = useTransferStore(state => state.isCancelling);
   const cancel = useTransferStore(state => state.cancel);
-  const {record, writtenBytes, isPeerAway} = status;
+  const {record, writtenBytes} = status;
   const isWaiting = record.state === 'offered';
 
   return (
@@ -29,12 +29,8 @@ export const TransferProgress: React.FC<{status: TransferStatus}> = ({
           onPress={cancel}
         />
       }>
-      <Banner tone="warning" title={t('notices.keepOpen')} />
+      <Banner tone="warning" title={t(warningFor(status, isLinkOpen))} />
       {isWaiting && <ConnectionBanner />}
-      {isPeerAway && <Banner tone="warning" title={t('transfer.peerAway')} />}
-      {!isPeerAway && !isLinkOpen && (
-        <Banner tone="warning" title={t('transfer.reconnecting')} />
-      )}
       <FileHero
         file={record}
         detail={t(`transfer.${record.direction}.peer`, {
@@ -54,6 +50,13 @@ export const TransferProgress: React.FC<{status: TransferStatus}> = ({
     </Page>
   );
 };
+
+function warningFor({isPeerAway}: TransferStatus, isLinkOpen: boolean) {
+  if (isPeerAway) {
+    return 'transfer.peerAway';
+  }
+  return isLinkOpen ? 'notices.keepOpen' : 'transfer.reconnecting';
+}
 
 function describePace(
   {record, writtenBytes, verifiedBytes, bytesPerSecond}: TransferStatus,

@@ -11,7 +11,7 @@ export type TransferStage =
 export function useTransferStage(): TransferStage {
   const transferState = useTransferStore(state => state.current?.record.state);
   const hasDraft = useDraftStore(state => state.draft !== null);
-  const isPreparing = useDraftStore(state => state.preparedBytes !== null);
+  const isPreparing = useDraftStore(state => state.isPreparing);
 
   if (transferState) {
     return hasEnded(transferState) ? 'result' : 'running';
