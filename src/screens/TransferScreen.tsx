@@ -12,7 +12,7 @@ export const TransferScreen: React.FC = () => {
   const direction = useTransferStore(
     state => state.current?.record.direction ?? 'send',
   );
-  const hasPeer = useSessionStore(state => state.peer !== null);
+  const isLinkOpen = useSessionStore(state => state.isLinkOpen);
   const discard = useDraftStore(state => state.discard);
   const closeResult = useDraftStore(state => state.closeResult);
 
@@ -24,11 +24,11 @@ export const TransferScreen: React.FC = () => {
     if (stage === 'result') {
       return navigation.addListener('beforeRemove', closeResult);
     }
-    // Going back keeps a running transfer, and a pick that waits for a new peer.
-    if (stage !== 'running' && hasPeer) {
+    // Going back keeps a running transfer, and a pick that waits for a link.
+    if (stage !== 'running' && isLinkOpen) {
       return navigation.addListener('beforeRemove', discard);
     }
-  }, [stage, isWide, hasPeer, navigation, closeResult, discard]);
+  }, [stage, isWide, isLinkOpen, navigation, closeResult, discard]);
 
   const titles = {
     idle: '',

@@ -8,13 +8,13 @@ export function useRevealTransfer(): void {
   const navigation = useStackNavigation();
   const stage = useTransferStage();
   const isWide = useIsWide();
-  const hasPeer = useSessionStore(state => state.peer !== null);
+  const isLinkOpen = useSessionStore(state => state.isLinkOpen);
   const revealedStage = useRef<TransferStage>('idle');
 
   useEffect(() => {
     const isSameStage = stage === revealedStage.current;
     revealedStage.current = stage;
-    // A resize or a new peer shows it again, but not over a screen in use.
+    // A resize or a new link shows it again, but not over a screen in use.
     if (stage === 'idle' || (isSameStage && !navigation.isFocused())) {
       return;
     }
@@ -23,5 +23,5 @@ export function useRevealTransfer(): void {
     } else {
       navigation.navigate('Transfer');
     }
-  }, [stage, isWide, hasPeer, navigation]);
+  }, [stage, isWide, isLinkOpen, navigation]);
 }
