@@ -16,6 +16,7 @@ export const emulatorSettings: FirebaseSettings = {
   appId: 'demo-app',
 };
 
+/** Call it in the tick that opens the clients, before Auth restores a sign-in. */
 export function createEmulatedBackend(
   clients: FirebaseClients,
   host: string,

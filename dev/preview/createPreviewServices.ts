@@ -33,6 +33,7 @@ export async function createPreviewServices(
   address: URLSearchParams,
 ): Promise<Services> {
   const platform = platformSchema.catch('phone').parse(address.get('platform'));
+  const emulatorHost = await chooseEmulatorHost();
   const files = new BrowserFileStore();
   window.previewFiles = files;
 
@@ -45,7 +46,7 @@ export async function createPreviewServices(
   return {
     backend: createEmulatedBackend(
       openFirebase(emulatorSettings, browserLocalPersistence, name),
-      await chooseEmulatorHost(),
+      emulatorHost,
     ),
     camera,
     crypto: await loadCrypto(),
