@@ -13,6 +13,7 @@ const candidateAt = address =>
 export class FakeWifi {
   connections = [];
   delayMs = () => 10;
+  failedAfterMs = FAILED_AFTER_MS;
   isCut = false;
   frameCount = 0;
 
@@ -137,7 +138,7 @@ class FakeConnection {
     ) {
       this.silenceTimers = [
         setTimeout(() => this.setState('disconnected'), DISCONNECTED_AFTER_MS),
-        setTimeout(() => this.setState('failed'), FAILED_AFTER_MS),
+        setTimeout(() => this.setState('failed'), this.wifi.failedAfterMs),
       ];
     }
   }

@@ -42,6 +42,18 @@ test.each([5, 10, 20, 29])(
   },
 );
 
+test('rebuilds a dead link that never says that it has failed', async () => {
+  const devices = await halfWay();
+  const {wifi} = devices.world;
+  wifi.failedAfterMs = 3600 * SECOND;
+  for (const lane of wifi.connections) {
+    lane.channel.send = () => {};
+    lane.loseContact();
+  }
+  await finishTransfer(devices);
+  expect(outcomesOf(devices)).toEqual(onBothSides('completed'));
+});
+
 test('resumes when the host is the sender', async () => {
   const {world, host, guest} = await pairedDevices();
   const devices = {world, sender: host, recipient: guest};

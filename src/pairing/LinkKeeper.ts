@@ -8,6 +8,8 @@ export type Role = 'host' | 'guest';
 const RETRY_MS = 5_000;
 /** These outlast a transfer's 30 s. Later waits double, as each try costs writes. */
 const QUICK_RETRIES = 8;
+/** A lane whose network has gone may read "disconnected" and never fail. */
+const RECOVERY_LIMIT_MS = 10_000;
 
 export interface LinkKeeperListener extends LaneListener {
   onNewLink(): void;
@@ -121,21 +123,30 @@ export class LinkKeeper {
   }
 
   private handleHealthChange(link: Link): void {
+    clearTimeout(this.retryTimer);
     if (link.health === 'failed') {
-      const hadOpened = this.hasLinkOpened;
-      this.close();
-      if (hadOpened) {
-        this.renew();
-      } else if (this.role === 'guest') {
-        this.retryLater();
-      }
-    } else if (link.health === 'open' && !this.hasLinkOpened) {
-      clearTimeout(this.retryTimer);
+      this.replaceLostLink();
+    } else if (link.health === 'waiting') {
+      this.retryTimer = setTimeout(
+        () => this.replaceLostLink(),
+        RECOVERY_LIMIT_MS,
+      );
+    } else if (!this.hasLinkOpened) {
       this.hasLinkOpened = true;
       this.retriesInARow = 0;
       this.checkNumber = link.checkNumber;
       this.listener.onNewLink();
     }
     this.listener.onHealthChange();
+  }
+
+  private replaceLostLink(): void {
+    const hadOpened = this.hasLinkOpened;
+    this.close();
+    if (hadOpened) {
+      this.renew();
+    } else if (this.role === 'guest') {
+      this.retryLater();
+    }
   }
 }
