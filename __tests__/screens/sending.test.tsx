@@ -88,6 +88,14 @@ test('going back keeps the transfer running, with a way to return to it', async 
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 });
 
+test('a link that drops does not pull the user out of History', async () => {
+  const {world} = await reachProgress();
+  await tap('返回');
+  await tap('記錄');
+  await happen(() => world.wifi.cut(), 8 * SECOND);
+  expect(screen.getByText('今天')).toBeOnTheScreen();
+});
+
 test("Android's back button does not leave the app during a transfer", async () => {
   const handlers = new Set();
   jest

@@ -9,12 +9,14 @@ export function useRevealTransfer(): void {
   const stage = useTransferStage();
   const isWide = useIsWide();
   const isLinkOpen = useSessionStore(state => state.isLinkOpen);
+  const canSend = stage === 'confirm' && isLinkOpen;
   const revealedStage = useRef<TransferStage>('idle');
 
   useEffect(() => {
     const isSameStage = stage === revealedStage.current;
     revealedStage.current = stage;
-    // A resize or a new link shows it again, but not over a screen in use.
+    // A resize, or a link for a waiting pick, shows the same stage again, but
+    // not over another screen that is in use.
     if (stage === 'idle' || (isSameStage && !navigation.isFocused())) {
       return;
     }
@@ -23,5 +25,5 @@ export function useRevealTransfer(): void {
     } else {
       navigation.navigate('Transfer');
     }
-  }, [stage, isWide, isLinkOpen, navigation]);
+  }, [stage, isWide, canSend, navigation]);
 }
