@@ -77,7 +77,7 @@ export class Session {
   private hasEnded = false;
 
   constructor(
-    readonly sessionId: string,
+    sessionId: string,
     readonly role: Role,
     readonly origin: PeerOrigin,
     private readonly context: SessionContext,

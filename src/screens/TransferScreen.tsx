@@ -19,7 +19,10 @@ export const TransferScreen: React.FC = () => {
   useEffect(() => {
     // In a wide window, Share shows the same panel.
     if (stage === 'idle' || isWide) {
-      return navigation.isFocused() ? navigation.goBack() : undefined;
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+      return;
     }
     if (stage === 'result') {
       return navigation.addListener('beforeRemove', closeResult);

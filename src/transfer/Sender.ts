@@ -10,7 +10,7 @@ const VERDICT_WAIT_MS = 5_000;
 
 export class Sender extends Transfer {
   private readonly pump: FramePump;
-  private hasOfferLeft = false;
+  private isOfferStored = false;
   private verdictTimer?: ReturnType<typeof setTimeout>;
 
   constructor(offer: FileOffer, file: OpenFile, context: TransferContext) {
@@ -30,7 +30,7 @@ export class Sender extends Transfer {
       payload: this.offer,
     });
     storedOffer.then(
-      () => (this.hasOfferLeft = true),
+      () => (this.isOfferStored = true),
       () => {
         if (this.record.state === 'offered') {
           this.fail('unreachable');
@@ -57,7 +57,7 @@ export class Sender extends Transfer {
 
   override fail(reason: FailureReason): void {
     // The peer is not to blame for an offer that never reached the server.
-    const wasNeverAsked = reason === 'noResponse' && !this.hasOfferLeft;
+    const wasNeverAsked = reason === 'noResponse' && !this.isOfferStored;
     super.fail(wasNeverAsked ? 'unreachable' : reason);
   }
 
